@@ -1,0 +1,45 @@
+import { boolean, date, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { defineId, definePracticeAreas, defineTimestamp } from './columns.js';
+
+export const judgments = pgTable(
+  'judgments',
+  {
+    id: defineId(),
+    title: text().notNull(),
+    court: text().notNull(),
+    decidedOn: date().notNull(),
+    citation: text(),
+    practiceAreas: definePracticeAreas(),
+    isFree: boolean().notNull().default(false),
+    isLandmark: boolean().notNull().default(false),
+    /** Changes whenever the paragraphs change. */
+    textHash: text().notNull(),
+    withdrawnAt: defineTimestamp(),
+  },
+  (table) => [index().on(table.decidedOn, table.id)],
+);
+
+export const paragraphs = pgTable(
+  'paragraphs',
+  {
+    /** Stable across imports, because quotes and bookmarks reference it. */
+    id: defineId(),
+    judgmentId: uuid()
+      .notNull()
+      .references(() => judgments.id, { onDelete: 'cascade' }),
+    /** Zero-based index in the judgment. Null for a referenced paragraph that a later import removed. */
+    position: integer(),
+    kind: text({ enum: ['front_matter', 'headnote', 'heading', 'body', 'end_matter'] })
+      .notNull()
+      .default('body'),
+    /** The number shown to readers: the court's own unless `isLabelGenerated`. */
+    label: text(),
+    isLabelGenerated: boolean().notNull().default(false),
+    opinionIndex: integer().notNull().default(0),
+    opinionTitle: text(),
+    text: text().notNull(),
+  },
+  (table) => [index().on(table.judgmentId, table.position)],
+);
+
+export const defineQuotedParagraphReference = () => uuid().references(() => paragraphs.id);

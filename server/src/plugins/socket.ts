@@ -1,0 +1,64 @@
+import { once } from 'node:events';
+import { createAdapter } from '@socket.io/postgres-adapter';
+import type { FastifyInstance } from 'fastify';
+import { Server } from 'socket.io';
+import { z } from 'zod';
+import { getSessionRoom, getUserRoom, type MemberSocket, type SocketServer } from '../adapters/realtime.js';
+import type { Context } from '../context.js';
+import { assertDatabaseReachable, type Database } from '../db/client.js';
+import { authenticateAccessToken } from '../modules/auth/sessions.js';
+import { ApiError } from '../utils/errors.js';
+
+/** `setTimeout` fires at once for a longer delay. */
+const MAX_TIMEOUT_MS = 2 ** 31 - 1;
+
+const handshakeSchema = z.object({ accessToken: z.string().catch('') });
+
+/** Resolves once the adapter's connection has run LISTEN. Closing the adapter earlier would leak that connection. */
+export async function createSocketServer(app: FastifyInstance, db: Database): Promise<SocketServer> {
+  // Leaves an idle connection in the pool, which the adapter is the first to acquire.
+  await assertDatabaseReachable(db);
+  const acquisition = once(db.$client, 'acquire');
+  const io: SocketServer = new Server(app.server, {
+    // Without HTTP long-polling, several processes need no sticky sessions.
+    transports: ['websocket'],
+    serveClient: false,
+    maxHttpBufferSize: app.initialConfig.bodyLimit,
+    adapter: createAdapter(db.$client, {
+      errorHandler: (error) => app.log.error({ err: error }, 'Socket adapter failed'),
+    }),
+  });
+  const [adapterConnection] = await acquisition;
+  await once(adapterConnection, 'drain');
+  return io;
+}
+
+async function authenticateSocket(context: Context, socket: MemberSocket): Promise<void> {
+  const { accessToken } = handshakeSchema.parse(socket.handshake.auth);
+  const { userId, sessionId, accessExpiresAt } = await authenticateAccessToken(context, accessToken);
+  socket.data = { userId, sessionId, accessToken, accessExpiresAt };
+}
+
+function handleConnection(context: Context, socket: MemberSocket): void {
+  const { userId, sessionId, accessExpiresAt } = socket.data;
+  void socket.join([getUserRoom(userId), getSessionRoom(sessionId)]);
+  const remainingMs = accessExpiresAt.getTime() - context.clock.getNow().getTime();
+  const expiryTimer = setTimeout(() => socket.disconnect(true), Math.min(remainingMs, MAX_TIMEOUT_MS));
+  socket.on('disconnect', () => clearTimeout(expiryTimer));
+}
+
+/** A refused handshake reaches the client as `connect_error`, with the error code as its message. */
+export function registerSocketHandlers(app: FastifyInstance, io: SocketServer): void {
+  io.use((socket, next) => {
+    authenticateSocket(app.context, socket).then(
+      () => next(),
+      (error: unknown) => next(new Error(error instanceof ApiError ? error.code : 'internal_error')),
+    );
+  });
+  io.on('connection', (socket) => handleConnection(app.context, socket));
+
+  app.addHook('preClose', async () => {
+    io.engine.close();
+    await io.of('/').adapter.close();
+  });
+}

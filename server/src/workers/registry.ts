@@ -1,0 +1,3 @@
+import type { Worker } from './worker.js';
+
+export const workers: Worker[] = [];
