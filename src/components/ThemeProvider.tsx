@@ -1,0 +1,24 @@
+import { StatusBar } from 'expo-status-bar';
+import { useMemo, type FC, type PropsWithChildren } from 'react';
+import { useColorScheme } from 'react-native';
+import { MD3DarkTheme, MD3LightTheme, ThemeProvider as PaperThemeProvider } from 'react-native-paper';
+import { DARK_COLORS, LIGHT_COLORS } from '../constants';
+import { ColorsContext } from '../hooks/useTheme';
+import { useAppearanceStore } from '../stores/appearanceStore';
+
+export const ThemeProvider: FC<PropsWithChildren> = ({ children }) => {
+  const preference = useAppearanceStore((state) => state.preference);
+  const systemScheme = useColorScheme();
+  const isDark = (preference === 'system' ? systemScheme : preference) === 'dark';
+  const colors = isDark ? DARK_COLORS : LIGHT_COLORS;
+  const paperTheme = useMemo(() => {
+    const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
+    return { ...baseTheme, colors: { ...baseTheme.colors, ...colors } };
+  }, [isDark, colors]);
+  return (
+    <ColorsContext value={colors}>
+      <StatusBar style={isDark ? 'light' : 'dark'} />
+      <PaperThemeProvider theme={paperTheme}>{children}</PaperThemeProvider>
+    </ColorsContext>
+  );
+};

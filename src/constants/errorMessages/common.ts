@@ -1,0 +1,17 @@
+export const COMMON_ERROR_MESSAGES = {
+  offline: "You're offline. This needs a connection.",
+  network_error: "Couldn't reach Pilcrow.",
+  timeout: 'Pilcrow took too long to answer.',
+  not_found: 'This is no longer available.',
+  forbidden: "You don't have permission to do that.",
+  rate_limited: "You're going a little fast. Try again in a minute.",
+  validation_failed: "Some of those details can't be saved. Check them and try again.",
+  payload_too_large: "That's too large to send.",
+  unauthorized: 'Please sign in again.',
+  email_taken: 'An account already uses this email. Try signing in.',
+  invalid_credentials: 'That email and password do not match an account.',
+  incorrect_password: "That isn't your current password.",
+  invalid_reset_code: 'That code is wrong or has expired.',
+  too_many_attempts: 'Too many attempts. Try again in 15 minutes.',
+  account_suspended: 'This account is suspended. The terms say how to contact us.',
+};

@@ -1,0 +1,7 @@
+import type { AppServices } from './appServices';
+import { createNetworkServices } from './network';
+import { createSecureStoreServices } from './secureStore';
+
+export function createPhoneServices(serverUrl: string): AppServices {
+  return { serverUrl, ...createNetworkServices(), ...createSecureStoreServices() };
+}

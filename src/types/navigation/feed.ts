@@ -1,0 +1,4 @@
+export type FeedRoutes = {
+  Composer: { firmId?: string; quotedParagraphId?: string } | undefined;
+  PostDetail: { postId: string };
+};

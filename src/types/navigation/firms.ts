@@ -1,0 +1,4 @@
+export type FirmRoutes = {
+  Firm: { firmId: string };
+  MyFirms: undefined;
+};

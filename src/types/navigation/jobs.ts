@@ -1,0 +1,5 @@
+export type JobRoutes = {
+  JobDetail: { jobId: string };
+  Applicants: { jobId: string };
+  MyApplications: undefined;
+};

@@ -1,0 +1,5 @@
+export type LibraryRoutes = {
+  Judgment: { judgmentId: string; paragraphId?: string };
+  Downloads: undefined;
+  Bookmarks: undefined;
+};

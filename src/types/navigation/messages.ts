@@ -1,0 +1,3 @@
+export type MessageRoutes = {
+  Thread: { memberId: string };
+};

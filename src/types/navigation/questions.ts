@@ -1,0 +1,6 @@
+export type QuestionRoutes = {
+  QuestionDetail: { questionId: string };
+  AskQuestion: { quotedParagraphId?: string } | undefined;
+  Leaderboard: undefined;
+  Reputation: undefined;
+};

@@ -1,0 +1,5 @@
+export type SettingsRoutes = {
+  AccountMenu: undefined;
+  Settings: undefined;
+  ChangePassword: undefined;
+};

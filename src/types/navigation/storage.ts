@@ -1,0 +1,4 @@
+export type StorageRoutes = {
+  Storage: undefined;
+  FileViewer: { uploadId: string; name: string; mimeType: string };
+};

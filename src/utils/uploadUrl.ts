@@ -1,0 +1,3 @@
+export function getUploadContentUrl(serverUrl: string, uploadId: string): string {
+  return `${serverUrl}/api/v1/uploads/${encodeURIComponent(uploadId)}/content`;
+}
