@@ -5,6 +5,8 @@ export const judgments = pgTable(
   'judgments',
   {
     id: defineId(),
+    /** The `id` of the imported record. */
+    externalId: text().unique(),
     title: text().notNull(),
     court: text().notNull(),
     decidedOn: date().notNull(),
@@ -19,6 +21,14 @@ export const judgments = pgTable(
   (table) => [index().on(table.decidedOn, table.id)],
 );
 
+/** The text that the paragraphs were parsed from. `export-judgments` writes it. */
+export const judgmentSources = pgTable('judgment_sources', {
+  judgmentId: uuid()
+    .primaryKey()
+    .references(() => judgments.id, { onDelete: 'cascade' }),
+  text: text().notNull(),
+});
+
 export const paragraphs = pgTable(
   'paragraphs',
   {
@@ -27,7 +37,7 @@ export const paragraphs = pgTable(
     judgmentId: uuid()
       .notNull()
       .references(() => judgments.id, { onDelete: 'cascade' }),
-    /** Zero-based index in the judgment. Null for a referenced paragraph that a later import removed. */
+    /** Zero-based index in the judgment. Null for a paragraph that a later import removed. */
     position: integer(),
     kind: text({ enum: ['front_matter', 'headnote', 'heading', 'body', 'end_matter'] })
       .notNull()
@@ -35,6 +45,8 @@ export const paragraphs = pgTable(
     /** The number shown to readers: the court's own unless `isLabelGenerated`. */
     label: text(),
     isLabelGenerated: boolean().notNull().default(false),
+    /** True for the second and later rows of a long paragraph. They repeat its `label`. */
+    isContinuation: boolean().notNull().default(false),
     opinionIndex: integer().notNull().default(0),
     opinionTitle: text(),
     text: text().notNull(),
