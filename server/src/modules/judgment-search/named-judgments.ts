@@ -1,0 +1,95 @@
+import { and, arrayOverlaps, desc, eq, inArray, sql } from 'drizzle-orm';
+import type { Database } from '../../db/client.js';
+import { judgmentCitationKeys, searchDocuments, searchPartyWords } from '../../db/schema/judgment-search.js';
+import { judgments } from '../../db/schema/judgments.js';
+import { buildFilterCondition } from './filters.js';
+import type { ParsedQuery } from './query-parser.js';
+import type { JudgmentSearchQuery } from './schemas.js';
+import type { WeightedTerm } from './terms.js';
+import { getDeletionVariants, isWithinEditDistance } from './text/spelling.js';
+import { isNumber } from './text/words.js';
+
+const MAX_NAME_COUNT = 24;
+const MAX_MATCH_COUNT = 20;
+/** Without "v.", the words may be a topic such as "income tax", so few titles precede the ranked results. */
+const MAX_UNCERTAIN_MATCH_COUNT = 3;
+const MIN_NAME_LENGTH = 3;
+const MIN_LENGTH_FOR_ONE_EDIT = 4;
+const MIN_LENGTH_FOR_TWO_EDITS = 8;
+
+function isSpellingVariant(name: string, word: string): boolean {
+  const length = Math.max(name.length, word.length);
+  const maxEditCount = [MIN_LENGTH_FOR_ONE_EDIT, MIN_LENGTH_FOR_TWO_EDITS].filter((min) => length >= min).length;
+  return isWithinEditDistance(name, word, maxEditCount);
+}
+
+/** For each name, the words of titles that equal it or differ by a typo. */
+async function findSpellings(db: Database, names: string[]): Promise<string[][]> {
+  const longNames = names.filter((name) => name.length >= MIN_LENGTH_FOR_TWO_EDITS - 1);
+  const { rows } = await db.execute<{ word: string }>(sql`
+    select word from ${searchPartyWords} where deletion_variants && ${sql.param(names.flatMap(getDeletionVariants))}
+    union
+    select word from ${searchPartyWords} where word % any(${sql.param(longNames)})
+  `);
+  return names.map((name) => rows.map(({ word }) => word).filter((word) => isSpellingVariant(name, word)));
+}
+
+async function findByCitation(db: Database, request: JudgmentSearchQuery, keys: string[]): Promise<number[]> {
+  const rows = await db
+    .selectDistinct({ id: searchDocuments.id })
+    .from(judgmentCitationKeys)
+    .innerJoin(judgments, eq(judgments.id, judgmentCitationKeys.judgmentId))
+    .innerJoin(searchDocuments, eq(searchDocuments.judgmentId, judgments.id))
+    .where(and(inArray(judgmentCitationKeys.key, keys), buildFilterCondition(request)))
+    .orderBy(searchDocuments.id)
+    .limit(MAX_MATCH_COUNT);
+  return rows.map(({ id }) => id);
+}
+
+/** Titles that have every name of the query. Initials and numbers only affect the order. */
+async function findByPartyNames(
+  db: Database,
+  request: JudgmentSearchQuery,
+  query: ParsedQuery,
+  terms: WeightedTerm[],
+): Promise<number[]> {
+  const names = query.partyWords.filter((word) => word.length >= MIN_NAME_LENGTH && !isNumber(word));
+  const isSingleKnownWord = names.length === 1 && terms.length > 0 && !query.hasPartySeparator;
+  if (names.length === 0 || names.length > MAX_NAME_COUNT || isSingleKnownWord) {
+    return [];
+  }
+  const spellings = await findSpellings(db, names);
+  if (spellings.some((words) => words.length === 0)) {
+    return [];
+  }
+  const rows = await db
+    .select({ id: searchDocuments.id })
+    .from(searchDocuments)
+    .innerJoin(judgments, eq(judgments.id, searchDocuments.judgmentId))
+    .where(
+      and(...spellings.map((words) => arrayOverlaps(searchDocuments.partyWords, words)), buildFilterCondition(request)),
+    )
+    .orderBy(
+      sql`array_to_string(${searchDocuments.partyWords}, ' ') <-> ${query.partyWords.join(' ')}`,
+      desc(judgments.isLandmark),
+      sql`${judgments.title} <-> ${request.query}`,
+      desc(judgments.decidedOn),
+      searchDocuments.id,
+    )
+    .limit(query.hasPartySeparator ? MAX_MATCH_COUNT : MAX_UNCERTAIN_MATCH_COUNT);
+  return rows.map(({ id }) => id);
+}
+
+/** The document ids of the judgments that a query names by citation or else by parties, best first. */
+export async function findNamedDocuments(
+  db: Database,
+  request: JudgmentSearchQuery,
+  query: ParsedQuery,
+  terms: WeightedTerm[],
+): Promise<number[]> {
+  if (query.phrases.length > 0) {
+    return [];
+  }
+  const citedIds = await findByCitation(db, request, query.citationKeys);
+  return citedIds.length > 0 ? citedIds : findByPartyNames(db, request, query, terms);
+}
