@@ -3,6 +3,7 @@ import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Executor } from '../../db/client.js';
 import { getOnlyRow } from '../../db/queries.js';
 import { judgments, judgmentSources } from '../../db/schema/judgments.js';
+import { recordJudgmentCitations } from '../citations/outgoing.js';
 import { buildJudgmentIdCondition } from './lookup.js';
 import { normalizeCourtName } from './metadata/courts.js';
 import { parseParagraphs } from './paragraphs/parser.js';
@@ -77,7 +78,8 @@ export function saveJudgment(db: Executor, record: JudgmentRecord): Promise<stri
       .insert(judgmentSources)
       .values({ judgmentId: judgment.id, text: record.text })
       .onConflictDoUpdate({ target: judgmentSources.judgmentId, set: { text: sql`excluded.text` } });
-    await saveParagraphs(transaction, judgment.id, parsedParagraphs);
+    const savedParagraphs = await saveParagraphs(transaction, judgment.id, parsedParagraphs);
+    await recordJudgmentCitations(transaction, judgment.id, savedParagraphs);
     return judgment.id;
   });
 }
