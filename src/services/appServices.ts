@@ -1,8 +1,10 @@
+import type { FileTransferServices } from './fileTransfer';
 import type { NetworkServices } from './network';
+import type { PlanServices } from './plan';
 import type { SecureStoreServices } from './secureStore';
 
 /** What the entry point passes to the app: the phone's services, or fakes from `dev/`. */
-export interface AppServices extends NetworkServices, SecureStoreServices {
+export interface AppServices extends FileTransferServices, NetworkServices, PlanServices, SecureStoreServices {
   serverUrl: string;
 }
 

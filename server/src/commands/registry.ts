@@ -1,4 +1,6 @@
 import type { Command } from 'commander';
 import { applyMigrationsCommand } from './apply-migrations.js';
+import { grantStaffCommand } from './grant-staff.js';
+import { importJudgmentsCommand } from './import-judgments.js';
 
-export const commands: Command[] = [applyMigrationsCommand];
+export const commands: Command[] = [applyMigrationsCommand, grantStaffCommand, importJudgmentsCommand];

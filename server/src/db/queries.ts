@@ -4,6 +4,10 @@ import type { Database } from './client.js';
 /** A literal, a column or a placeholder. */
 export type SqlValue<Literal> = Literal | SQLWrapper;
 
+export interface PreparedQuery<Row> {
+  execute(placeholderValues: Record<string, unknown>): Promise<Row[]>;
+}
+
 export const viewerIdPlaceholder = sql.placeholder('viewerId');
 export const nowPlaceholder = sql.placeholder('now');
 

@@ -1,6 +1,6 @@
 import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
-import { ApiError } from '../utils/errors.js';
+import { ApiError, isForeignKeyViolation } from '../utils/errors.js';
 
 const CODES_BY_STATUS: Record<number, string> = {
   403: 'forbidden',
@@ -12,6 +12,9 @@ const CODES_BY_STATUS: Record<number, string> = {
 function convertToApiError(error: FastifyError): ApiError {
   if (error instanceof ApiError) {
     return error;
+  }
+  if (isForeignKeyViolation(error)) {
+    return new ApiError(404, 'not_found', 'A referenced resource was deleted during the request');
   }
   const { statusCode = 500, message } = error;
   if (hasZodFastifySchemaValidationErrors(error)) {

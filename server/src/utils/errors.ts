@@ -42,6 +42,13 @@ export function isConstraintViolation(error: unknown, constraintName: string): b
   return cause instanceof pg.DatabaseError && cause.constraint === constraintName;
 }
 
+const FOREIGN_KEY_VIOLATION = '23503';
+
+export function isForeignKeyViolation(error: unknown): boolean {
+  const cause = unwrapQueryError(error);
+  return cause instanceof pg.DatabaseError && cause.code === FOREIGN_KEY_VIOLATION;
+}
+
 export function getErrorMessage(error: unknown): string {
   const cause = unwrapQueryError(error);
   return cause instanceof Error ? cause.message : String(cause);

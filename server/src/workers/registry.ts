@@ -1,3 +1,6 @@
+import { accountPurgeWorker } from './account-purge.js';
+import { expiredCredentialsWorker } from './expired-credentials.js';
+import { expiredStoriesWorker } from './expired-stories.js';
 import type { Worker } from './worker.js';
 
-export const workers: Worker[] = [];
+export const workers: Worker[] = [accountPurgeWorker, expiredCredentialsWorker, expiredStoriesWorker];
