@@ -13,6 +13,8 @@ export type MemberSocket = Socket<DefaultEventsMap, DefaultEventsMap, DefaultEve
 /** Reaches sockets on every server process. */
 export interface Realtime {
   emitToUser(userId: string, event: string, payload: unknown): void;
+  /** One broadcast, however many members receive it. */
+  emitToUsers(userIds: [string, ...string[]], event: string, payload: unknown): void;
   disconnectSession(sessionId: string): void;
 }
 
@@ -23,6 +25,9 @@ export function createRealtime(io: SocketServer): Realtime {
   return {
     emitToUser(userId, event, payload) {
       io.to(getUserRoom(userId)).emit(event, payload);
+    },
+    emitToUsers(userIds, event, payload) {
+      io.to(userIds.map(getUserRoom)).emit(event, payload);
     },
     disconnectSession(sessionId) {
       io.in(getSessionRoom(sessionId)).disconnectSockets(true);

@@ -7,7 +7,8 @@ import { getSessionRoom, getUserRoom, type MemberSocket, type SocketServer } fro
 import type { Context } from '../context.js';
 import { assertDatabaseReachable, type Database } from '../db/client.js';
 import { authenticateAccessToken } from '../modules/auth/sessions.js';
-import { ApiError } from '../utils/errors.js';
+import { convertSocketError, registerSocketEvents } from './socket-events.js';
+import { createSocketRateLimiter, type SocketRateLimiter } from './socket-rate-limit.js';
 
 /** `setTimeout` fires at once for a longer delay. */
 const MAX_TIMEOUT_MS = 2 ** 31 - 1;
@@ -33,29 +34,41 @@ export async function createSocketServer(app: FastifyInstance, db: Database): Pr
   return io;
 }
 
-async function authenticateSocket(context: Context, socket: MemberSocket): Promise<void> {
+async function authenticateSocket(
+  context: Context,
+  socket: MemberSocket,
+  countEvent: SocketRateLimiter,
+): Promise<void> {
   const { accessToken } = handshakeSchema.parse(socket.handshake.auth);
   const { userId, sessionId, accessExpiresAt } = await authenticateAccessToken(context, accessToken);
+  countEvent(userId);
   socket.data = { userId, sessionId, accessToken, accessExpiresAt };
 }
 
 function handleConnection(context: Context, socket: MemberSocket): void {
-  const { userId, sessionId, accessExpiresAt } = socket.data;
+  const { userId, sessionId, accessToken, accessExpiresAt } = socket.data;
   void socket.join([getUserRoom(userId), getSessionRoom(sessionId)]);
   const remainingMs = accessExpiresAt.getTime() - context.clock.getNow().getTime();
   const expiryTimer = setTimeout(() => socket.disconnect(true), Math.min(remainingMs, MAX_TIMEOUT_MS));
   socket.on('disconnect', () => clearTimeout(expiryTimer));
+  // A revocation during the handshake found no socket in the session's room.
+  authenticateAccessToken(context, accessToken).catch(() => socket.disconnect(true));
 }
 
 /** A refused handshake reaches the client as `connect_error`, with the error code as its message. */
 export function registerSocketHandlers(app: FastifyInstance, io: SocketServer): void {
+  const { context } = app;
+  const countEvent = createSocketRateLimiter(context);
   io.use((socket, next) => {
-    authenticateSocket(app.context, socket).then(
+    authenticateSocket(context, socket, countEvent).then(
       () => next(),
-      (error: unknown) => next(new Error(error instanceof ApiError ? error.code : 'internal_error')),
+      (error: unknown) => next(new Error(convertSocketError(context, error).code)),
     );
   });
-  io.on('connection', (socket) => handleConnection(app.context, socket));
+  io.on('connection', (socket) => {
+    handleConnection(context, socket);
+    registerSocketEvents(context, socket, countEvent);
+  });
 
   app.addHook('preClose', async () => {
     io.engine.close();

@@ -1,0 +1,25 @@
+import type { Context } from '../context.js';
+import { ApiError } from '../utils/errors.js';
+
+const WINDOW_MS = 60_000;
+
+/** Counts one handshake or event of `userId`. Throws `rate_limited` over the limit. */
+export type SocketRateLimiter = (userId: string) => void;
+
+/** A fixed window per process, shared by all sockets of a member and separate from their HTTP limit. */
+export function createSocketRateLimiter({ clock, settings }: Context): SocketRateLimiter {
+  const eventCounts = new Map<string, number>();
+  let currentWindowIndex = 0;
+  return (userId) => {
+    const windowIndex = Math.floor(clock.getNow().getTime() / WINDOW_MS);
+    if (windowIndex !== currentWindowIndex) {
+      currentWindowIndex = windowIndex;
+      eventCounts.clear();
+    }
+    const eventCount = (eventCounts.get(userId) ?? 0) + 1;
+    eventCounts.set(userId, eventCount);
+    if (eventCount > settings.memberRequestsPerMinute) {
+      throw new ApiError(429, 'rate_limited', `More than ${settings.memberRequestsPerMinute} socket events a minute`);
+    }
+  };
+}
