@@ -1,4 +1,6 @@
+import type { RemoteFile } from '../files';
+
 export type StorageRoutes = {
   Storage: undefined;
-  FileViewer: { uploadId: string; name: string; mimeType: string };
+  FileViewer: RemoteFile & { isInStorage?: boolean };
 };

@@ -1,0 +1,16 @@
+export const STORAGE_ERROR_MESSAGES = {
+  plan_limit_reached: 'You’ve reached a limit of your plan.',
+  upload_offline: 'You’re offline. Uploading needs a connection.',
+  transfer_cancelled: 'Cancelled.',
+  file_too_large: 'This file is over the 25 MB limit.',
+  file_empty: 'This file is empty.',
+  local_file_missing: 'This file is no longer on your phone. Choose it again.',
+  unsupported_file_type: 'This type of file can’t be used here.',
+  invalid_upload_purpose: 'This file can’t be used here.',
+  invalid_image: 'This image is damaged and can’t be read.',
+  image_too_large: 'This image is over 65 megapixels. Choose a smaller one.',
+  invalid_video: 'This video can’t be read. Use an MP4 or MOV file.',
+  entry_name_taken: 'That folder already has something with this name.',
+  folder_cycle: 'A folder can’t be moved into itself.',
+  folder_too_deep: 'Folders can be nested up to 20 deep.',
+};
