@@ -15,3 +15,7 @@ export function buildConnectionCondition(viewerId: SqlValue<string>, memberId: S
     select from connections connection where connection.user_id = ${viewerId} and connection.peer_id = ${memberId}
   )`;
 }
+
+export function buildStaffCondition(viewerId: SqlValue<string>): SQL<boolean> {
+  return sql`exists (select from users staff_user where staff_user.id = ${viewerId} and staff_user.is_staff)`;
+}

@@ -37,6 +37,7 @@ export const users = pgTable(
     index('users_inactive_index')
       .on(table.id)
       .where(sql`not is_active`),
+    index().on(table.createdAt),
   ],
 );
 
