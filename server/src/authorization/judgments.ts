@@ -1,11 +1,11 @@
-import { isNull, sql, type SQL } from 'drizzle-orm';
+import { isNull, sql, type Column, type SQL } from 'drizzle-orm';
 import type { SqlValue } from '../db/queries.js';
 import { judgments } from '../db/schema/judgments.js';
 import { buildProPlanCondition } from './plans.js';
 
-/** Judgments whose title, court, date, citation and practice areas any member may see. */
-export function buildJudgmentVisibilityCondition(): SQL {
-  return isNull(judgments.withdrawnAt);
+/** Judgments whose title, court, date, citation and practice areas any member may see. `table` may be an alias. */
+export function buildJudgmentVisibilityCondition(table: { withdrawnAt: Column } = judgments): SQL {
+  return isNull(table.withdrawnAt);
 }
 
 /** Judgments whose text, snippets, quotations and summary `viewerId` may read. */

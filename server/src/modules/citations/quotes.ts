@@ -2,7 +2,13 @@ import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { buildJudgmentTextAccessCondition, buildJudgmentVisibilityCondition } from '../../authorization/judgments.js';
 import type { Context } from '../../context.js';
-import { buildSubquery, type SqlValue } from '../../db/queries.js';
+import {
+  buildSubquery,
+  definePreparedQuery,
+  nowPlaceholder,
+  viewerIdPlaceholder,
+  type SqlValue,
+} from '../../db/queries.js';
 import { judgments, paragraphs } from '../../db/schema/judgments.js';
 import { requireFound } from '../../utils/errors.js';
 
@@ -14,6 +20,7 @@ export const quoteSchema = z
     citation: z.string().nullable(),
     label: z.string().nullable(),
     isLabelGenerated: z.boolean(),
+    opinionTitle: z.string().nullish().describe('Set when the judgment has several opinions'),
     text: z.string().nullable().describe('Null when the judgment is locked for the viewer'),
   })
   .meta({ id: 'Quote' });
@@ -36,6 +43,12 @@ export function selectQuote(
       'citation', ${judgments.citation},
       'label', ${paragraphs.label},
       'isLabelGenerated', ${paragraphs.isLabelGenerated},
+      'opinionTitle', (
+        select case when last_paragraph.opinion_index > 0 then ${paragraphs.opinionTitle} end
+        from paragraphs last_paragraph
+        where last_paragraph.judgment_id = ${judgments.id} and last_paragraph.position is not null
+        order by last_paragraph.position desc limit 1
+      ),
       'text', case
         when not ${buildJudgmentTextAccessCondition(viewerId, now)} then null
         when length(${paragraphs.text}) > ${MAX_QUOTE_LENGTH} then left(${paragraphs.text}, ${MAX_QUOTE_LENGTH}) || '…'
@@ -45,6 +58,18 @@ export function selectQuote(
     from ${paragraphs} join ${judgments} on ${judgments.id} = ${paragraphs.judgmentId}
     where ${paragraphs.id} = ${paragraphId} and ${buildJudgmentVisibilityCondition()}
   `);
+}
+
+const getQuoteQuery = definePreparedQuery((db) =>
+  db
+    .select({ quote: selectQuote(sql`requested.id`, viewerIdPlaceholder, nowPlaceholder) })
+    .from(sql`(values (${sql.placeholder('paragraphId')}::uuid)) requested (id)`)
+    .prepare('get_quote'),
+);
+
+export async function getQuote({ db, clock }: Context, viewerId: string, paragraphId: string): Promise<Quote> {
+  const [row] = await getQuoteQuery(db).execute({ viewerId, paragraphId, now: clock.getNow() });
+  return requireFound(row?.quote, 'Paragraph');
 }
 
 /** Throws a 404 unless `paragraphId` is absent or `userId` may read the paragraph. */
