@@ -7,25 +7,28 @@ import type { Quote } from '../services/api';
 import { formatParagraphMark } from '../utils/paragraphLabel';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { Row } from './Layout';
+import { Column, Row } from './Layout';
 import { Tag } from './Tag';
 import { Touchable } from './Touchable';
 
 interface QuoteCardProps {
   quote: Quote;
+  /** Replaces opening the reader, in a list of paragraphs to choose from. */
+  onPick?(): void;
   onLongPress?(): void;
 }
 
 /** A quoted paragraph. It opens the reader at that paragraph. */
-export const QuoteCard: FC<QuoteCardProps> = ({ quote, onLongPress }) => {
+export const QuoteCard: FC<QuoteCardProps> = ({ quote, onPick, onLongPress }) => {
   const styles = useStyles(createStyles);
   const pushScreen = usePushScreen();
-  const { judgmentId, paragraphId, judgmentTitle, label, text } = quote;
+  const { judgmentId, paragraphId, judgmentTitle, opinionTitle, label, text } = quote;
+  const subject = label ? `paragraph ${label} of ${judgmentTitle}` : judgmentTitle;
   return (
     <Touchable
-      label={label ? `Open paragraph ${label} of ${judgmentTitle}` : `Open ${judgmentTitle}`}
+      label={`${onPick ? 'Quote' : 'Open'} ${subject}`}
       accessibilityHint={text ?? undefined}
-      onPress={() => pushScreen('Judgment', { judgmentId, paragraphId })}
+      onPress={() => (onPick ? onPick() : pushScreen('Judgment', { judgmentId, paragraphId }))}
       onLongPress={onLongPress}
       style={styles.card}
     >
@@ -37,15 +40,22 @@ export const QuoteCard: FC<QuoteCardProps> = ({ quote, onLongPress }) => {
           </AppText>
         </Row>
       ) : (
-        <AppText variant="serifQuote" numberOfLines={6}>
+        <AppText variant="serifQuote" numberOfLines={onPick ? 3 : 6}>
           “{text}”
         </AppText>
       )}
       <Row gap="sm">
         <Icon name="library" size={14} color="primary" />
-        <AppText variant="captionStrong" color="primary" numberOfLines={2} style={styles.flexible}>
-          {judgmentTitle}
-        </AppText>
+        <Column style={styles.flexible}>
+          <AppText variant="captionStrong" color="primary" numberOfLines={2}>
+            {judgmentTitle}
+          </AppText>
+          {Boolean(opinionTitle) && (
+            <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+              {opinionTitle}
+            </AppText>
+          )}
+        </Column>
         <Tag tone="accent" label={formatParagraphMark(quote)} />
       </Row>
     </Touchable>

@@ -1,0 +1,60 @@
+import type { FC } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Section } from '../../../components/Card';
+import { Tag } from '../../../components/Tag';
+import { Touchable } from '../../../components/Touchable';
+import type { Paragraph, SummarySentence } from '../../../services/api';
+import { formatParagraphMark, formatParagraphName } from '../../../utils/paragraphLabel';
+import { useReaderTextStyle } from './useReaderTextStyle';
+
+interface SummarySentencesProps {
+  title: string;
+  sentences: SummarySentence[];
+  paragraphs: Paragraph[];
+  sizeOffset?: number;
+  onOpenParagraph(index: number): void;
+}
+
+/** Each sentence is one control, which opens the paragraph that it was taken from. */
+export const SummarySentences: FC<SummarySentencesProps> = ({
+  title,
+  sentences,
+  paragraphs,
+  sizeOffset,
+  onOpenParagraph,
+}) => {
+  const textStyle = useReaderTextStyle(sizeOffset);
+  if (sentences.length === 0) {
+    return null;
+  }
+  return (
+    <Section title={title}>
+      {sentences.map(({ text, paragraphIndex }) => {
+        const paragraph = paragraphs[paragraphIndex];
+        return (
+          paragraph && (
+            <Touchable
+              key={`${paragraphIndex}:${text}`}
+              label={`${text} ${formatParagraphName(paragraph)}`}
+              hitSlop={{ top: 4, bottom: 4 }}
+              onPress={() => onOpenParagraph(paragraphIndex)}
+            >
+              <AppText variant="serifBody" style={textStyle}>
+                {`${text} `}
+                <View style={styles.mark}>
+                  <Tag tone="accent" label={formatParagraphMark(paragraph)} />
+                </View>
+              </AppText>
+            </Touchable>
+          )
+        );
+      })}
+    </Section>
+  );
+};
+
+const styles = StyleSheet.create({
+  // A phone rests an inline view on the baseline; the tag overflows this box to align its own text.
+  mark: { height: 16 },
+});
