@@ -1,4 +1,7 @@
 import { io, type Socket } from 'socket.io-client';
+import { RequestError } from '../utils/errors';
+import type { Message, OutgoingMessageInput, SocketAcknowledgement } from './api';
+import { createResponseError, REQUEST_TIMEOUT_MS } from './httpClient';
 
 const REFUSAL_RETRY_DELAY_MS = 10_000;
 
@@ -14,6 +17,8 @@ export interface SocketConnection {
   /** Connects at once, skipping any remaining backoff delay. */
   openConnection(): void;
   closeConnection(): void;
+  /** Resolves with the committed message. Rejects with a `RequestError`. */
+  sendMessage(message: OutgoingMessageInput): Promise<Message>;
 }
 
 /** Socket.IO retries a lost connection with backoff. This also retries after the server refuses or expires the token. */
@@ -49,6 +54,18 @@ export function createSocketConnection({
     validateSession().then(reconnectSocket, scheduleReconnection);
   }
 
+  async function requestAcknowledgement(event: string, payload: unknown): Promise<SocketAcknowledgement> {
+    reconnectSocket();
+    try {
+      return await socket.timeout(REQUEST_TIMEOUT_MS).emitWithAck(event, payload);
+    } catch {
+      // A connection that lost its signal looks open until the heartbeat times out.
+      socket.disconnect();
+      reconnectSocket();
+      throw new RequestError(0, 'network_error', `No acknowledgement for event ${event}`);
+    }
+  }
+
   socket.on('disconnect', (reason) => {
     if (reason === 'io server disconnect') {
       reconnectWithValidToken();
@@ -72,6 +89,13 @@ export function createSocketConnection({
       isEnabled = false;
       clearTimeout(retryTimer);
       socket.disconnect();
+    },
+    async sendMessage(outgoingMessage) {
+      const { message, error } = await requestAcknowledgement('message:send', outgoingMessage);
+      if (!message) {
+        throw createResponseError(error?.status ?? 0, error);
+      }
+      return message;
     },
   };
 }

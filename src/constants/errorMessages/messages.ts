@@ -1,0 +1,3 @@
+export const MESSAGING_ERROR_MESSAGES = {
+  not_connected: 'You can only message your connections.',
+};

@@ -1,0 +1,31 @@
+import type { FC } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Avatar } from '../../components/Avatar';
+import { IconTile } from '../../components/Icon';
+import { MemberName } from '../../components/MemberName';
+import { RADII } from '../../constants';
+import type { Thread } from '../../services/api';
+import { getThreadTitle } from './threadLabels';
+
+export const ThreadAvatar: FC<{ thread: Thread; size: number }> = ({ thread: { member }, size }) =>
+  member ? (
+    <Avatar name={member.name} uploadId={member.photoUploadId} size={size} />
+  ) : (
+    <View style={styles.circle}>
+      <IconTile icon="person" tone="neutral" size={size} />
+    </View>
+  );
+
+export const ThreadName: FC<{ thread: Thread }> = ({ thread }) =>
+  thread.member ? (
+    <MemberName member={thread.member} />
+  ) : (
+    <AppText variant="bodyStrong" color="textSecondary" numberOfLines={1}>
+      {getThreadTitle(thread)}
+    </AppText>
+  );
+
+const styles = StyleSheet.create({
+  circle: { borderRadius: RADII.pill, overflow: 'hidden' },
+});
