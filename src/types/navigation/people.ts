@@ -1,5 +1,10 @@
 export type PeopleRoutes = {
   Profile: { memberId: string };
+  EditProfile: undefined;
+  EditExperience: { entryId?: string };
+  EditQualification: { entryId?: string };
+  Verification: undefined;
+  Network: { memberId: string; initialList: 'connections' | 'followers' };
   PeopleSearch: undefined;
   Connections: undefined;
   Notifications: undefined;
