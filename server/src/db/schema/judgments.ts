@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { boolean, date, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { defineId, definePracticeAreas, defineTimestamp } from './columns.js';
 
@@ -18,7 +19,16 @@ export const judgments = pgTable(
     textHash: text().notNull(),
     withdrawnAt: defineTimestamp(),
   },
-  (table) => [index().on(table.decidedOn, table.id)],
+  (table) => [
+    index().on(table.decidedOn, table.id),
+    index().on(table.court, table.decidedOn, table.id),
+    index('judgments_landmark_index')
+      .on(table.decidedOn, table.id)
+      .where(sql`${table.isLandmark}`),
+    index('judgments_free_index')
+      .on(table.decidedOn, table.id)
+      .where(sql`${table.isFree}`),
+  ],
 );
 
 /** The text that the paragraphs were parsed from. `export-judgments` writes it. */

@@ -4,7 +4,9 @@ import type { Executor } from '../../db/client.js';
 import { getOnlyRow } from '../../db/queries.js';
 import { judgments, judgmentSources } from '../../db/schema/judgments.js';
 import { recordJudgmentCitations } from '../citations/outgoing.js';
+import { indexJudgment } from '../judgment-search/indexing.js';
 import { buildJudgmentIdCondition } from './lookup.js';
+import { findOwnCitations, getFrontMatter } from './metadata/citations.js';
 import { normalizeCourtName } from './metadata/courts.js';
 import { parseParagraphs } from './paragraphs/parser.js';
 import { inferPracticeAreas } from './practice-areas.js';
@@ -72,6 +74,7 @@ async function upsertJudgment(transaction: Executor, record: JudgmentRecord, tex
 export function saveJudgment(db: Executor, record: JudgmentRecord): Promise<string> {
   const parsedParagraphs = parseParagraphs(record.text);
   const textHash = createHash('sha256').update(JSON.stringify(parsedParagraphs)).digest('hex');
+  const printedCitations = findOwnCitations(getFrontMatter(parsedParagraphs));
   return db.transaction(async (transaction) => {
     const judgment = await upsertJudgment(transaction, record, textHash);
     await transaction
@@ -80,6 +83,13 @@ export function saveJudgment(db: Executor, record: JudgmentRecord): Promise<stri
       .onConflictDoUpdate({ target: judgmentSources.judgmentId, set: { text: sql`excluded.text` } });
     const savedParagraphs = await saveParagraphs(transaction, judgment.id, parsedParagraphs);
     await recordJudgmentCitations(transaction, judgment.id, savedParagraphs);
+    // Indexing comes last, because it holds a global lock until the commit.
+    await indexJudgment(transaction, {
+      id: judgment.id,
+      title: judgment.title,
+      citations: judgment.citation ? [judgment.citation, ...printedCitations] : printedCitations,
+      paragraphs: savedParagraphs,
+    });
     return judgment.id;
   });
 }
