@@ -55,8 +55,8 @@ export async function sendUploadContent(
   uploadId: string,
 ): Promise<FastifyReply> {
   const upload = await getReadableUpload(context, request.userId, uploadId);
-  // `no-cache` makes a client revalidate, so access is checked on each request.
-  reply.headers({ etag: getEntityTag(upload), 'cache-control': 'private, no-cache', 'accept-ranges': 'bytes' });
+  // `no-store` keeps confidential files out of the WebView's cache, which signing out does not erase.
+  reply.headers({ etag: getEntityTag(upload), 'cache-control': 'private, no-store', 'accept-ranges': 'bytes' });
   if (request.headers['if-none-match']?.includes(getEntityTag(upload))) {
     return reply.status(304).send();
   }

@@ -52,12 +52,12 @@ function defineSortedQuery(name: string, condition: SQL, path = entrySelection.p
   );
 }
 
+const folderKeyPlaceholder = sql.placeholder('folderKey');
+const isInFolder = eq(folderKey, folderKeyPlaceholder);
+
 const SORTED_QUERIES = {
-  folder: defineSortedQuery(
-    'list_folder_entries',
-    eq(folderKey, sql.placeholder('folderKey')),
-    selectFolderPath(sql.placeholder('folderKey')),
-  ),
+  folder: defineSortedQuery('list_folder_entries', isInFolder, selectFolderPath(folderKeyPlaceholder)),
+  subfolders: defineSortedQuery('list_subfolders', sql`${isInFolder} and ${storageEntries.uploadId} is null`),
   favourites: defineSortedQuery('list_favourite_entries', sql`${storageEntries.isFavourite}`),
   search: defineSortedQuery(
     'search_storage_entries',

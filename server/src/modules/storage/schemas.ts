@@ -21,8 +21,8 @@ export const storageEntrySchema = z
 export const storageEntryPageSchema = createPageSchema(storageEntrySchema).meta({ id: 'StorageEntryPage' });
 
 export const listEntriesQuerySchema = pageQuerySchema.extend({
-  view: z.enum(['folder', 'favourites', 'recent', 'search']).default('folder'),
-  folderId: idSchema.optional().describe('For the folder view. Omit it for the root'),
+  view: z.enum(['folder', 'subfolders', 'favourites', 'recent', 'search']).default('folder'),
+  folderId: idSchema.optional().describe('For the folder and subfolders views. Omit it for the root'),
   query: createTextSchema(0, 255).default('').describe('For the search view. A name must contain every word'),
 });
 
