@@ -22,7 +22,7 @@ export const ChipBar: FC<PropsWithChildren> = ({ children }) => (
 interface ChipTabsProps<Value> {
   options: readonly Option<Value>[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 export function ChipTabs<Value extends string>({ options, value, onChange }: ChipTabsProps<Value>): ReactElement {
@@ -47,7 +47,7 @@ interface FilterChipProps<Value> {
   anyLabel: string;
   options: readonly Option<Value>[];
   value: Value | undefined;
-  onChange(value: Value | undefined): void;
+  onChange(value: NoInfer<Value> | undefined): void;
 }
 
 export function FilterChip<Value>({ label, anyLabel, options, value, onChange }: FilterChipProps<Value>): ReactElement {

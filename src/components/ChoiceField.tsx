@@ -15,7 +15,7 @@ interface ValueProps<Value> {
 interface ChoiceFieldProps<Value> extends FieldProps {
   options: readonly Option<Value>[];
   value: Value | undefined;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 /** Chooses one of a few options. */

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useMemo, useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { ActivityIndicator, RefreshControl, StyleSheet, View } from 'react-native';
+import { useMemo, type ReactElement, type ReactNode, type Ref } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { FLOATING_BUTTON_SIZE, RADII, SPACING, type Colors } from '../constants';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { useStyles, useThemeColors } from '../hooks/useTheme';
@@ -9,6 +9,7 @@ import { Button } from './Button';
 import { Divider } from './Card';
 import { isUnavailableError, QueryFallback } from './QueryState';
 import { CardsSkeleton, RowsSkeleton } from './Skeleton';
+import { useRefreshControl } from './useRefreshControl';
 
 interface PaginatedListProps<Item> extends Pick<FlashListProps<Item>, 'onScroll' | 'getItemType'> {
   query: PaginatedQuery<Item>;
@@ -42,15 +43,9 @@ export function PaginatedList<Item extends { id: string }>({
   const styles = useStyles(createStyles);
   const colors = useThemeColors();
   const paddingBottom = useBottomInset() + FLOATING_BUTTON_SIZE + SPACING.md;
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshControl = useRefreshControl(() => Promise.all([query.refetch(), onRefresh?.()]));
   const data = isUnavailableError(query.error) ? undefined : query.data;
   const items = useMemo(() => getPaginatedItems(data), [data]);
-
-  async function refreshList(): Promise<void> {
-    setIsRefreshing(true);
-    await Promise.allSettled([query.refetch(), onRefresh?.()]);
-    setIsRefreshing(false);
-  }
 
   function loadNextPage(): void {
     if (query.hasNextPage) {
@@ -91,14 +86,7 @@ export function PaginatedList<Item extends { id: string }>({
           )}
         </View>
       }
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing && !query.isPaused}
-          onRefresh={refreshList}
-          tintColor={colors.primary}
-          colors={[colors.gradientStart]}
-        />
-      }
+      refreshControl={refreshControl}
       onEndReached={query.isFetchNextPageError ? undefined : loadNextPage}
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={{ disabled: true }}

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { notInArray } from 'drizzle-orm';
+import { and, notInArray, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../../src/context.js';
 import { users } from '../../src/db/schema/users.js';
@@ -28,6 +28,8 @@ const seedQuestionSchema = questionBodySchema.extend({
   ),
 });
 
+const hasNoBlocks = sql`not exists (select from blocks where ${users.id} in (blocker_id, blocked_id))`;
+
 async function addUpvotes(
   context: Context,
   targetType: 'question' | 'answer',
@@ -39,7 +41,7 @@ async function addUpvotes(
   const voters = await context.db
     .select({ id: users.id })
     .from(users)
-    .where(notInArray(users.id, excludedIds))
+    .where(and(notInArray(users.id, excludedIds), hasNoBlocks))
     .orderBy(users.email)
     .limit(upvoteCount);
   for (const voter of voters) {
