@@ -35,7 +35,7 @@ const PRIVACY = {
   'What you do here':
     'We store your posts, comments, likes, the stories you have seen, questions, answers, votes, connections, follows, blocks, firm pages, jobs, applications, bookmarks and notes, reports, notifications, messages and files.',
   'Who can see it':
-    'Nothing you write can be read without signing in. You choose who sees your profile and each post. Your files and bookmarks are private until you share them. Only you and staff can see your enrolment number and certificate. Staff see a private message only if it is reported.',
+    'Nothing you write can be read without signing in. You choose who sees your profile and each post. Your files and bookmarks are private until you share them. Only you and staff can see your enrolment number and certificate. Staff see a private message only if it is reported. A report keeps a copy of the reported text.',
   Security:
     'Everything is encrypted in transit. Messages and files are not end-to-end encrypted: whoever operates the server can reach its database. Location data is removed from the photos and videos you publish. Documents are kept exactly as you uploaded them.',
   'On your phone':
