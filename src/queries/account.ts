@@ -1,7 +1,10 @@
 import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { openBrowserAsync } from 'expo-web-browser';
 import { createContext, useContext, useEffect } from 'react';
 import { api, type Account, type CompleteOnboardingBody } from '../services/api';
-import { useUserId } from '../stores/sessionStore';
+import { getAppServices } from '../services/appServices';
+import { endSessionAndEraseData, useUserId } from '../stores/sessionStore';
+import { showToast } from '../stores/toastStore';
 import { getDeviceTimeZone } from '../utils/timeZone';
 import { PERSISTED_QUERY_OPTIONS } from './persistence';
 import { queryClient } from './queryClient';
@@ -35,6 +38,22 @@ export function useCompleteOnboardingMutation(): Mutation<CompleteOnboardingBody
     mutationFn: (body) => api.completeOnboarding(body),
     onSuccess: (account) => queryClient.setQueryData([...accountQueryKey, account.id], account),
   });
+}
+
+export function useDeleteAccountMutation(): Mutation {
+  const userId = useUserId();
+  return useMutation({
+    async mutationFn() {
+      await api.deleteAccount({ confirmation: 'DELETE' });
+      await endSessionAndEraseData(userId);
+      showToast({ message: 'Your account has been deleted.' });
+    },
+  });
+}
+
+/** The web page on which a member downloads their data. */
+export function openAccountPage(): void {
+  void openBrowserAsync(`${getAppServices().serverUrl}/account`);
 }
 
 /** Sends the device's time zone, in which the server resets the member's usage counters. */

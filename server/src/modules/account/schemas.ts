@@ -21,6 +21,7 @@ export const onboardingBodySchema = z.object({
 });
 
 export const timeZoneBodySchema = z.object({ timeZone: timeZoneSchema });
+export const deleteAccountBodySchema = z.object({ confirmation: z.literal('DELETE') });
 
 export type Account = z.output<typeof accountSchema>;
 export type OnboardingBody = z.output<typeof onboardingBodySchema>;
