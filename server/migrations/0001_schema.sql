@@ -766,6 +766,9 @@ CREATE INDEX "search_party_words_word_index" ON "search_party_words" USING gin (
 CREATE INDEX "search_passages_paragraph_id_index" ON "search_passages" USING btree ("paragraph_id");--> statement-breakpoint
 CREATE INDEX "search_postings_covering_index" ON "search_postings" USING btree ("term_id","document_id","weight");--> statement-breakpoint
 CREATE INDEX "judgments_decided_on_id_index" ON "judgments" USING btree ("decided_on","id");--> statement-breakpoint
+CREATE INDEX "judgments_court_decided_on_id_index" ON "judgments" USING btree ("court","decided_on","id");--> statement-breakpoint
+CREATE INDEX "judgments_landmark_index" ON "judgments" USING btree ("decided_on","id") WHERE "judgments"."is_landmark";--> statement-breakpoint
+CREATE INDEX "judgments_free_index" ON "judgments" USING btree ("decided_on","id") WHERE "judgments"."is_free";--> statement-breakpoint
 CREATE INDEX "paragraphs_judgment_id_position_index" ON "paragraphs" USING btree ("judgment_id","position");--> statement-breakpoint
 CREATE INDEX "mentions_citation_key_created_at_source_id_index" ON "mentions" USING btree ("citation_key","created_at","source_id") WHERE "mentions"."citation_key" is not null;--> statement-breakpoint
 CREATE INDEX "mentions_quoted_judgment_id_created_at_source_id_index" ON "mentions" USING btree ("quoted_judgment_id","created_at","source_id") WHERE "mentions"."quoted_judgment_id" is not null;--> statement-breakpoint

@@ -179,21 +179,15 @@ FOR EACH ROW WHEN (OLD.is_active <> NEW.is_active) EXECUTE FUNCTION update_peer_
 CREATE TRIGGER users_count_deletion BEFORE DELETE ON users
 FOR EACH ROW WHEN (OLD.is_active) EXECUTE FUNCTION update_peer_counts();
 --> statement-breakpoint
--- A word and its single-character deletions. Two words that differ by one insertion, deletion, substitution or
--- transposition have a variant in common.
-CREATE FUNCTION list_typo_variants(word text) RETURNS SETOF text LANGUAGE sql IMMUTABLE AS $$
-  SELECT overlay(word PLACING '' FROM character_index FOR 1)
-  FROM generate_series(1, length(word) + 1) character_index
-  WHERE length(word) BETWEEN 3 AND 30
-$$;
---> statement-breakpoint
--- Each term starts with its field: n (name), t (typo variant of a name), j (jurisdiction) or a (practice area).
+-- Each term starts with its field: n (name), j (jurisdiction), a (practice area) or t (a word of the name with
+-- one character replaced by a question mark, which lets a misspelt word match).
 CREATE FUNCTION update_member_search_terms() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   INSERT INTO member_search_terms (user_id, terms)
   VALUES (NEW.id, array_to_tsvector(array(
     SELECT 'n:' || word FROM unnest(split_search_words(NEW.name)) word
-    UNION ALL SELECT 't:' || variant FROM unnest(split_search_words(NEW.name)) word, list_typo_variants(word) variant
+    UNION ALL SELECT 't:' || overlay(word PLACING '?' FROM character_index)
+      FROM unnest(split_search_words(NEW.name)) word, generate_series(1, length(word)) character_index
     UNION ALL SELECT 'j:' || word FROM unnest(split_search_words(NEW.jurisdiction)) word
     UNION ALL SELECT 'a:' || replace(lower(area::text), ' ', '') FROM unnest(NEW.practice_areas) area
   )))

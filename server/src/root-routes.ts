@@ -1,5 +1,7 @@
 import type { Routes } from './context.js';
+import { accountPageRoutes } from './modules/account-page/routes.js';
 import { healthRoutes } from './modules/health/routes.js';
+import { staticPageRoutes } from './modules/web/routes.js';
 
 /** Served without the API prefix. */
-export const rootRoutes: Routes[] = [healthRoutes];
+export const rootRoutes: Routes[] = [accountPageRoutes, healthRoutes, staticPageRoutes];

@@ -1,10 +1,29 @@
+import type { CameraServices } from './camera';
+import type { DatePickerServices } from './datePicker';
+import type { DownloadFileServices } from './downloadFiles';
+import type { EmbeddedPageServices } from './embeddedPage';
 import type { FileTransferServices } from './fileTransfer';
 import type { NetworkServices } from './network';
 import type { PlanServices } from './plan';
+import type { PushServices } from './push';
 import type { SecureStoreServices } from './secureStore';
+import type { TextSharingServices } from './textSharing';
+import type { VideoServices } from './video';
 
 /** What the entry point passes to the app: the phone's services, or fakes from `dev/`. */
-export interface AppServices extends FileTransferServices, NetworkServices, PlanServices, SecureStoreServices {
+export interface AppServices
+  extends
+    CameraServices,
+    DatePickerServices,
+    DownloadFileServices,
+    EmbeddedPageServices,
+    FileTransferServices,
+    NetworkServices,
+    PlanServices,
+    PushServices,
+    SecureStoreServices,
+    TextSharingServices,
+    VideoServices {
   serverUrl: string;
 }
 

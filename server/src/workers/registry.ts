@@ -1,6 +1,13 @@
 import { accountPurgeWorker } from './account-purge.js';
 import { expiredCredentialsWorker } from './expired-credentials.js';
 import { expiredStoriesWorker } from './expired-stories.js';
+import { unreferencedUploadWorker, orphanedBlobWorker } from './file-cleanup.js';
 import type { Worker } from './worker.js';
 
-export const workers: Worker[] = [accountPurgeWorker, expiredCredentialsWorker, expiredStoriesWorker];
+export const workers: Worker[] = [
+  accountPurgeWorker,
+  expiredCredentialsWorker,
+  expiredStoriesWorker,
+  unreferencedUploadWorker,
+  orphanedBlobWorker,
+];
