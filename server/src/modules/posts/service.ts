@@ -1,29 +1,69 @@
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import { buildPostVisibilityCondition } from '../../authorization/posts.js';
+import { buildProfileAccessCondition } from '../../authorization/profiles.js';
 import type { Context } from '../../context.js';
 import { definePreparedQuery, getOnlyRow, nowPlaceholder, viewerIdPlaceholder } from '../../db/queries.js';
 import { posts } from '../../db/schema/posts.js';
+import { requireFound } from '../../utils/errors.js';
 import {
   buildBeforeCursorCondition,
-  buildNewestFirstPage,
   getPageParameters,
   rowLimitPlaceholder,
   type Page,
   type PageQuery,
 } from '../../utils/pagination.js';
-import { assertParagraphReadable, selectQuote } from '../citations/quotes.js';
-import { selectMemberSummary } from '../members/summary.js';
-import type { CreatePostBody, Post } from './schemas.js';
+import { addCitationLinks } from '../citations/links.js';
+import type { Post } from './schemas.js';
+import { buildLinkedPage, isOnMemberTimeline, isPostOrReel, postSelection, type PostRow } from './selection.js';
 
-const postSelection = {
-  id: posts.id,
-  author: selectMemberSummary(posts.authorId, nowPlaceholder),
-  text: posts.text,
-  visibility: posts.visibility,
-  tags: posts.tags,
-  quote: selectQuote(posts.quotedParagraphId, viewerIdPlaceholder, nowPlaceholder),
-  createdAt: posts.createdAt,
-};
+/** `ownerId` is the member or firm whose list it is. */
+type ListPosts = (context: Context, viewerId: string, page: PageQuery, ownerId?: string) => Promise<Page<Post>>;
+
+const ownerIdPlaceholder = sql.placeholder('ownerId');
+const isVisible = buildPostVisibilityCondition(viewerIdPlaceholder, nowPlaceholder);
+const isRequestedPost = and(eq(posts.id, sql.placeholder('postId')), isPostOrReel, isVisible);
+
+export const isVisibleBeforeCursor = sql`${buildBeforeCursorCondition(posts.createdAt, posts.id)} and ${isVisible}`;
+
+/** Defines a newest-first list of the posts that match `condition`, which must apply `isVisibleBeforeCursor`. */
+export function definePostList(statementName: string, condition: SQL | undefined): ListPosts {
+  const getQuery = definePreparedQuery((db) =>
+    db
+      .select(postSelection)
+      .from(posts)
+      .where(condition)
+      .orderBy(desc(posts.createdAt), desc(posts.id))
+      .limit(rowLimitPlaceholder)
+      .prepare(statementName),
+  );
+  return async ({ db, clock }, viewerId, page, ownerId) => {
+    const rows = await getQuery(db).execute({ viewerId, ownerId, now: clock.getNow(), ...getPageParameters(page) });
+    return buildLinkedPage(db, rows, page.limit);
+  };
+}
+
+export const listMemberPosts = definePostList(
+  'list_member_posts',
+  and(
+    eq(posts.authorId, ownerIdPlaceholder),
+    isOnMemberTimeline,
+    buildProfileAccessCondition(viewerIdPlaceholder, ownerIdPlaceholder),
+    isVisibleBeforeCursor,
+  ),
+);
+
+export const listFirmPosts = definePostList(
+  'list_firm_posts',
+  and(eq(posts.firmId, ownerIdPlaceholder), isVisibleBeforeCursor),
+);
+
+const getPostQuery = definePreparedQuery((db) =>
+  db.select(postSelection).from(posts).where(isRequestedPost).prepare('get_post'),
+);
+
+const getPostAuthorQuery = definePreparedQuery((db) =>
+  db.select({ authorId: posts.authorId }).from(posts).where(isRequestedPost).prepare('get_post_author'),
+);
 
 const getOwnPostQuery = definePreparedQuery((db) =>
   db
@@ -33,43 +73,25 @@ const getOwnPostQuery = definePreparedQuery((db) =>
     .prepare('get_own_post'),
 );
 
-const getMemberPostsQuery = definePreparedQuery((db) =>
-  db
-    .select(postSelection)
-    .from(posts)
-    .where(
-      and(
-        eq(posts.authorId, sql.placeholder('memberId')),
-        buildBeforeCursorCondition(posts.createdAt, posts.id),
-        buildPostVisibilityCondition(viewerIdPlaceholder),
-      ),
-    )
-    .orderBy(desc(posts.createdAt), desc(posts.id))
-    .limit(rowLimitPlaceholder)
-    .prepare('list_member_posts'),
-);
-
-export async function createPost(context: Context, authorId: string, body: CreatePostBody): Promise<Post> {
-  const now = context.clock.getNow();
-  await assertParagraphReadable(context, authorId, body.quotedParagraphId);
-  await context.db
-    .insert(posts)
-    .values({ ...body, authorId, createdAt: now })
-    .onConflictDoNothing();
-  return getOwnPostQuery(context.db).execute({ viewerId: authorId, clientId: body.clientId, now }).then(getOnlyRow);
+async function buildPost({ db }: Context, [row]: PostRow[]): Promise<Post> {
+  return getOnlyRow(await addCitationLinks(db, [requireFound(row, 'Post')], (post) => post.text));
 }
 
-export async function listMemberPosts(
+export async function getPost(context: Context, viewerId: string, postId: string): Promise<Post> {
+  return buildPost(context, await getPostQuery(context.db).execute({ viewerId, postId, now: context.clock.getNow() }));
+}
+
+export async function getOwnPost(context: Context, viewerId: string, clientId: string): Promise<Post> {
+  const now = context.clock.getNow();
+  return buildPost(context, await getOwnPostQuery(context.db).execute({ viewerId, clientId, now }));
+}
+
+/** Throws a 404 unless `postId` is a post or reel that `viewerId` may see. */
+export async function requireVisiblePost(
   { db, clock }: Context,
   viewerId: string,
-  memberId: string,
-  page: PageQuery,
-): Promise<Page<Post>> {
-  const rows = await getMemberPostsQuery(db).execute({
-    viewerId,
-    memberId,
-    now: clock.getNow(),
-    ...getPageParameters(page),
-  });
-  return buildNewestFirstPage(rows, page.limit);
+  postId: string,
+): Promise<{ authorId: string }> {
+  const [post] = await getPostAuthorQuery(db).execute({ viewerId, postId, now: clock.getNow() });
+  return requireFound(post, 'Post');
 }
