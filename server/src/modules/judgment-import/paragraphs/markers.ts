@@ -11,8 +11,9 @@ export interface Marker {
   number: number;
   /** The line without the number. */
   text: string;
-  /** True after text that leads into a list or a quotation. */
+  /** True for the first marker of a list or a quotation. */
   isIntroduced: boolean;
+  isQuoted: boolean;
   /** The evidence, at most 1, that the marker starts one of the court's paragraphs. */
   score: number;
 }
@@ -30,10 +31,12 @@ const MARKER_PATTERNS: [MarkerStyle, RegExp][] = [
   ['bare', /^(?:¶ ?)?(\d{1,3})[,:]? (?=["“]?\p{Lu})/u],
 ];
 
+const FOOTNOTE_VOCABULARY = /\b(?:ibid|supra|at (?:page|para)|SCC|AIR)\b|^see /i;
+
 /** The score of a marker that is selected only to complete a sequence. */
-export const NESTED_SCORE = -0.05;
+export const NESTED_SCORE = -0.001;
 const WEAK_SCORE = 0.3;
-const PLAUSIBLE_SCORE = 0.7;
+export const PLAUSIBLE_SCORE = 0.7;
 const DEVANAGARI_ZERO = 0x966;
 
 export function parseMarker(lineText: string): ParsedMarker | undefined {
@@ -50,6 +53,11 @@ export function parseMarker(lineText: string): ParsedMarker | undefined {
   return undefined;
 }
 
+/** True for a sentence that leads into a list, and for the ellipsis that opens an extract. A heading is neither. */
+function isIntroduction(text: string): boolean {
+  return /^["“][.…x* ]*$/.test(text) || (endsIntroduction(text) && (isProse(text) || /^\p{Ll}/u.test(text)));
+}
+
 /** Scores a marker from the text on both sides of it. */
 function scoreContext(
   { style }: ParsedMarker,
@@ -61,14 +69,15 @@ function scoreContext(
   const isReference = /\b(?:articles?|sections?|rules?|paragraphs?|paras?|page|nos?\.|arts?\.)$/i.test(
     previousText.slice(-12),
   );
-  if ((isWrapped && isReference) || endsListItem(previousText) || /^\p{Ll}/u.test(followingText)) {
+  if ((isWrapped && (isReference || /^\p{Ll}/u.test(followingText))) || endsListItem(previousText)) {
     return NESTED_SCORE;
   }
   if (style === 'bare') {
-    return isProse(followingText) && !isMidSentence ? PLAUSIBLE_SCORE : NESTED_SCORE;
+    const score = FOOTNOTE_VOCABULARY.test(followingText.slice(0, 150)) ? WEAK_SCORE : PLAUSIBLE_SCORE;
+    return isProse(followingText) && !isMidSentence ? score : NESTED_SCORE;
   }
   if (!isProse(followingText)) {
-    return WEAK_SCORE;
+    return endsSentence(followingText) && !isUpperCase(followingText) ? PLAUSIBLE_SCORE : WEAK_SCORE;
   }
   return isMidSentence || style === 'parentheses' ? PLAUSIBLE_SCORE : 1;
 }
@@ -77,14 +86,14 @@ function scoreContext(
 export function findMarkers(lines: Line[], isWrapped: boolean): Marker[] {
   const quotedLines = findQuotedLines(lines);
   return lines.flatMap((line, lineIndex) => {
-    const unquotedText = line.text.replace(/^["“'‘]+ ?/, '');
+    const unquotedText = line.text.replace(/^["“'‘―]+ ?/, '');
     const marker = parseMarker(unquotedText);
     if (!marker) {
       return [];
     }
     const previousText = lines[lineIndex - 1]?.text ?? '';
     const leadingText = isUpperCase(previousText) ? (lines[lineIndex - 2]?.text ?? '') : previousText;
-    const isIntroduced = endsIntroduction(leadingText) && (isProse(leadingText) || /^\p{Ll}/u.test(leadingText));
+    const isIntroduced = unquotedText !== line.text || isIntroduction(leadingText);
     const followingText =
       isWrapped || !marker.text ? `${marker.text} ${lines[lineIndex + 1]?.text ?? ''}` : marker.text;
     const isQuoted = unquotedText !== line.text || quotedLines.has(line);
@@ -94,6 +103,6 @@ export function findMarkers(lines: Line[], isWrapped: boolean): Marker[] {
       isIntroduced || isSubparagraph ? WEAK_SCORE : 1,
       isQuoted ? NESTED_SCORE : 1,
     );
-    return [{ ...marker, lineIndex, indent: line.indent, isIntroduced, score }];
+    return [{ ...marker, lineIndex, indent: line.indent, isIntroduced, isQuoted, score }];
   });
 }

@@ -5,7 +5,7 @@ import type { Marker } from './markers.js';
 const COSTS = {
   restartAfterHeading: 0.1,
   restartWithoutHeading: 1.6,
-  entryIntoInnerRun: 0.3,
+  entryIntoInnerRun: 0.2,
   missingPeriod: 0.4,
   styleChange: 2.5,
   repeatedNumber: 1.2,
@@ -15,7 +15,7 @@ const COSTS = {
 };
 /** The share of its score that a marker costs when it continues the selected numbers and is skipped. */
 const SKIPPED_MARKER_WEIGHT = 0.5;
-const MIN_SCORE_AFTER_JUMP = 0.5;
+
 /** The most markers that one paragraph can hold. */
 const MAX_NESTED_MARKER_COUNT = 600;
 
@@ -52,14 +52,15 @@ function getStepCost(from: LinkedMarker, to: LinkedMarker, crossesHeading: boole
   if (step === 1 || isInsertedNumber) {
     return getStyleCost(from, to) + (continuesInnerRun ? COSTS.entryIntoInnerRun : 0);
   }
-  if (continuesInnerRun || to.score < MIN_SCORE_AFTER_JUMP || from.style !== to.style) {
+  if (continuesInnerRun || to.isIntroduced || from.style !== to.style) {
     return Infinity;
   }
   if (to.number === 1) {
     // A run that counts past the open paragraph is a list inside it, followed by the next paragraphs.
     return to.run.length > from.number ? Infinity : COSTS.restartWithoutHeading;
   }
-  return getJumpCost(step);
+  // A step back into an earlier run shows that the markers since then were quoted.
+  return step < 0 && to.predecessor ? Infinity : getJumpCost(step);
 }
 
 function getStartCost({ number, lineIndex }: Marker): number {

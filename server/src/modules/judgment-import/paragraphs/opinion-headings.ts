@@ -18,6 +18,7 @@ const STANCE = String.raw`(?:[Dd]issent|DISSENT|[Cc]oncur|CONCUR|[Mm]ajority|MAJ
 const QUALIFIER = String.raw`(?:[:,]? ?[([][^()]{0,30}${STANCE}[^()]{0,150}[)\]]|,? (?:partly )?(?:dissenting|concurring)(?: in part)?(?=[.:]|$))`;
 const JUDGE = String.raw`(?:${NAME_WORD}){1,6}(?:(?:and|AND|&) (?:${NAME_WORD}){1,6})?${OFFICE}`;
 const TITLED_JUDGE = String.raw`(?:(?:M[Rr][Ss]?|M[Ss]|LORD|LADY|Lord|Lady|CHIEF|Chief)\.? )?(?:JUSTICE|Justice|LORD|LADY|Lord|Lady)(?: \p{Lu}[\p{L}.'’-]*){1,5}`;
+const OPENING_WORD = '(?:I|We|The|This|These|Leave|Heard|Delay|In|By)';
 const SEPARATOR = String.raw`[\s.:\-–—]*`;
 
 const STANDALONE_HEADING = new RegExp(
@@ -25,15 +26,20 @@ const STANDALONE_HEADING = new RegExp(
   'u',
 );
 const INLINE_HEADING = new RegExp(
-  String.raw`^((?=[^,]{0,30}\p{Lu}{3})(?:${UPPER_CASE_WORD}){1,6}${OFFICE}${QUALIFIER}?|${JUDGE}${QUALIFIER}|${JUDGE}(?= ?[:\-–—]| (?:I|We) ))${SEPARATOR}(?=\p{Lu}[\p{Ll} ])`,
+  String.raw`^((?=[^,]{0,30}\p{Lu}{3})(?:${UPPER_CASE_WORD}){1,6}${OFFICE}${QUALIFIER}?|${JUDGE}${QUALIFIER}|${JUDGE}(?= ?[:\-–—]| ${OPENING_WORD} ))${SEPARATOR}(?=\p{Lu}[\p{Ll} ])`,
   'u',
 );
 const DESCRIPTIVE_HEADING =
   /^(?:(?:partly )?(?:dissenting|concurring|separate|majority|minority) (?:opinion|judgment)|dissent|opinion of the court)(?:(?: of| by| per| ?[:(\-–—,]) ?.{1,60})?$/i;
-const HEADING_BEFORE_NUMBER = new RegExp(String.raw`^(${JUDGE}${QUALIFIER}?)${SEPARATOR} (?=\d{1,4}\. )`, 'u');
+const HEADING_BEFORE_NUMBER = new RegExp(
+  String.raw`^(${JUDGE}(?: (?:and|&) ${JUDGE})?${QUALIFIER}?)${SEPARATOR} (?=\d{1,4}\. )`,
+  'u',
+);
 const REFERENCE_TO_COLLEAGUE = /\b(?:I|we)\b.{0,120}\b(?:agree|concur|dissent|regret|brother|sister|brethren)/i;
 const SECTION_LABEL = /^(?:part|annexure|schedule|appendix|section|exhibit|form)\b/i;
+const OPINION_VOCABULARY = /^(?=.{1,80}$).*(?:dissent|concurr|opinion|justice|judge\b|\bJ\b|order of the court)/i;
 const MAX_HEADING_LENGTH = 250;
+const MAX_EPIGRAPH_LINE_COUNT = 12;
 
 /** The title in a line that holds only a judge's name or the description of an opinion. */
 export function parseStandaloneHeading(text: string): string | undefined {
@@ -53,19 +59,29 @@ export function splitHeadingFromNumber(text: string): string[] {
   return prefix && heading ? [heading, text.slice(prefix.length)] : [text];
 }
 
+/** True for a short line about a judge or an opinion, in any wording, that paragraph 1 follows. */
+function isFreeFormHeading(text: string, nextText: string): boolean {
+  const isSentence = isProse(text) && (endsSentence(text) || endsIntroduction(text));
+  return OPINION_VOCABULARY.test(text) && parseMarker(nextText)?.number === 1 && !isSentence && !parseMarker(text);
+}
+
 /** Finds the lines that name an opinion's author and neither continue a sentence nor follow an introduction. */
 export function findOpinionHeadings(lines: Line[]): OpinionHeading[] {
   return lines.flatMap(({ text }, lineIndex) => {
     const standaloneTitle = parseStandaloneHeading(text);
     const title = standaloneTitle ?? parseInlineHeading(parseMarker(text)?.text ?? text);
-    if (!title) {
-      return [];
-    }
     const previousText = lines[lineIndex - 1]?.text ?? '';
     const nextText = lines[lineIndex + 1]?.text ?? '';
+    if (!title) {
+      const isHeading = endsSentence(previousText) && isFreeFormHeading(text, nextText);
+      return isHeading ? [{ lineIndex, title: text, isInline: false, isCertain: false }] : [];
+    }
     const isPreviousOpen = (isProse(previousText) && previousText.length > 40) || /^\p{Ll}/u.test(previousText);
     const isInSentence = isPreviousOpen && (!endsSentence(previousText) || endsIntroduction(previousText));
-    if ((isInSentence && parseMarker(nextText)?.number !== 1) || (standaloneTitle && /^[\p{Ll},;]/u.test(nextText))) {
+    const precedesFirstNumber = lines
+      .slice(lineIndex + 1, lineIndex + MAX_EPIGRAPH_LINE_COUNT)
+      .some((line) => standaloneTitle && parseMarker(line.text)?.number === 1);
+    if ((isInSentence && !precedesFirstNumber) || (standaloneTitle && /^[\p{Ll},;]/u.test(nextText))) {
       return [];
     }
     const isFullName = /^(?:Dr|\p{Lu})\b|\p{Lu}{3}|JJ|dissent|concur|opinion/u.test(title);

@@ -1,3 +1,4 @@
+import { splitAtMissingNumbers } from './inline-numbers.js';
 import { countCharacters, endsSentence, isProse, type Line } from './lines.js';
 import { findMarkers, type Marker } from './markers.js';
 import { selectParagraphMarkers } from './numbering.js';
@@ -19,6 +20,7 @@ const RECORD_OF_PROCEEDINGS = /^ITEM NO\b/;
 const MAX_LINES_BEFORE_TEXT = 6;
 /** `Leave granted.` and the like can precede paragraph 1. */
 const MAX_OPENING_LENGTH = 300;
+const MAX_USUAL_PARAGRAPH_LENGTH = 8000;
 
 /** Drops the headings that are signatures or attributions, which neither new numbering nor running text follows. */
 function confirmHeadings(headings: OpinionHeading[], markers: Marker[], lines: Line[]): OpinionHeading[] {
@@ -38,19 +40,19 @@ function confirmHeadings(headings: OpinionHeading[], markers: Marker[], lines: L
 /** True where the numbers belong to a list or a quotation inside an opinion that has no paragraph numbers. */
 function isEmbeddedList(markers: Marker[], lines: Line[]): boolean {
   const [first] = markers;
-  const last = markers.at(-1);
-  if (!first || !last) {
+  if (!first) {
     return false;
   }
-  const totalLength = countCharacters(lines);
   const leadingLength = countCharacters(lines.slice(0, first.lineIndex).filter(({ text }) => isProse(text)));
-  const trailingLength = countCharacters(lines.slice(last.lineIndex + 1));
-  const unnumberedShare = (leadingLength + trailingLength) / totalLength;
-  if (first.isIntroduced && leadingLength > 0) {
+  const unnumberedLength = markers
+    .map(({ lineIndex }, index) => countCharacters(lines.slice(lineIndex + 1, markers[index + 1]?.lineIndex)))
+    .filter((length, index) => length > MAX_USUAL_PARAGRAPH_LENGTH || index === markers.length - 1)
+    .reduce((sum, length) => sum + length, leadingLength);
+  const unnumberedShare = unnumberedLength / countCharacters(lines);
+  if ((first.isIntroduced && leadingLength > 0) || leadingLength > MAX_USUAL_PARAGRAPH_LENGTH) {
     return unnumberedShare > 0.25;
   }
-  const followsUnnumberedFirstParagraph =
-    first.number === 2 && first.score === 1 && leadingLength < 10 * MAX_OPENING_LENGTH;
+  const followsUnnumberedFirstParagraph = first.number === 2 && first.score === 1;
   return leadingLength > MAX_OPENING_LENGTH && unnumberedShare > 0.6 && !followsUnnumberedFirstParagraph;
 }
 
@@ -77,10 +79,19 @@ function findEndMatterStart(lines: Line[], fromIndex: number): number {
   return lines.length;
 }
 
-function buildOpinion(title: string | null, allLines: Line[], markers: Marker[]): Opinion {
-  const endIndex = findEndMatterStart(allLines, (markers.at(-1)?.lineIndex ?? 0) + 1);
-  const lines = allLines.slice(0, endIndex);
-  return { title, lines, markers: isEmbeddedList(markers, lines) ? [] : markers, endMatter: allLines.slice(endIndex) };
+function buildOpinion(
+  title: string | null,
+  allLines: Line[],
+  allMarkers: Marker[],
+  startIndex: number,
+  endIndex: number,
+): Opinion {
+  const markers = allMarkers
+    .filter(({ lineIndex }) => lineIndex >= startIndex && lineIndex < endIndex)
+    .map((marker) => ({ ...marker, lineIndex: marker.lineIndex - startIndex }));
+  const lines = allLines.slice(startIndex, endIndex);
+  const endMatter = lines.splice(findEndMatterStart(lines, (markers.at(-1)?.lineIndex ?? 0) + 1));
+  return { title, lines, markers: isEmbeddedList(markers, lines) ? [] : markers, endMatter };
 }
 
 /** Omits the registry's record of proceedings, which follows the signatures and has numbers of its own. */
@@ -90,21 +101,34 @@ function omitRecordOfProceedings(lines: Line[]): Line[] {
   return signatureIndex >= 0 && recordIndex >= 0 ? lines.slice(0, recordIndex) : lines;
 }
 
-/** Splits the court's text into its opinions and finds the paragraph numbers of each. */
-export function splitOpinions(lines: Line[], author: string | null, isWrapped: boolean): Opinion[] {
+function findStructure(lines: Line[], isWrapped: boolean): { headings: OpinionHeading[]; markers: Marker[] } {
   const opinionLines = omitRecordOfProceedings(lines);
   const candidates = findOpinionHeadings(opinionLines);
   const candidateIndexes = candidates.map(({ lineIndex }) => lineIndex);
   const markers = selectParagraphMarkers(findMarkers(opinionLines, isWrapped), candidateIndexes);
-  const headings = confirmHeadings(candidates, markers, opinionLines);
+  return { headings: confirmHeadings(candidates, markers, opinionLines), markers };
+}
+
+/** Splits a numbered opinion wherever its numbering starts again without a heading. */
+function splitAtRestarts(opinion: Opinion): Opinion[] {
+  const { title, lines, markers, endMatter } = opinion;
+  const restart = markers.find(({ number }, index) => number === 1 && (markers[index - 1]?.number ?? 0) > 1);
+  if (!restart) {
+    return [opinion];
+  }
+  const remainder = buildOpinion(null, [...lines, ...endMatter], markers, restart.lineIndex, Infinity);
+  return [buildOpinion(title, lines, markers, 0, restart.lineIndex), ...splitAtRestarts(remainder)];
+}
+
+/** Splits the court's text into its opinions and finds the paragraph numbers of each. */
+export function splitOpinions(bodyLines: Line[], author: string | null, isWrapped: boolean): Opinion[] {
+  const initialStructure = findStructure(bodyLines, isWrapped);
+  const lines = splitAtMissingNumbers(bodyLines, initialStructure.markers);
+  const { headings, markers } = lines.length > bodyLines.length ? findStructure(lines, isWrapped) : initialStructure;
   const starts =
     headings[0]?.lineIndex === 0 ? headings : [{ lineIndex: 0, title: author, isInline: true }, ...headings];
-  return starts.map(({ lineIndex, title, isInline }, index) => {
+  return starts.flatMap(({ lineIndex, title, isInline }, index) => {
     const startIndex = isInline ? lineIndex : lineIndex + 1;
-    const endIndex = starts[index + 1]?.lineIndex ?? lines.length;
-    const ownMarkers = markers
-      .filter((marker) => marker.lineIndex >= startIndex && marker.lineIndex < endIndex)
-      .map((marker) => ({ ...marker, lineIndex: marker.lineIndex - startIndex }));
-    return buildOpinion(title, lines.slice(startIndex, endIndex), ownMarkers);
+    return splitAtRestarts(buildOpinion(title, lines, markers, startIndex, starts[index + 1]?.lineIndex ?? Infinity));
   });
 }

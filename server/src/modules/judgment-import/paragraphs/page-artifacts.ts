@@ -7,7 +7,7 @@ const MIN_PAGE_SEQUENCE_LENGTH = 4;
 const MIN_HEADER_REPETITION_COUNT = 3;
 
 const PAGE_LABEL =
-  /^(?:Page (?:No\.? ?|\| ?)?\d+(?: of \d+)?|[-:]+ ?\d{1,4} ?[-:]+|Indian Kanoon - http\S+(?: \d+)?)$/i;
+  /^(?:Page (?:No\.? ?|\| ?)?\d+(?: of \d+)?|\d+ ?\| ?P ?a ?g ?e|[-:]+ ?\d{1,4} ?[-:]+|Indian Kanoon - http\S+(?: \d+)?)$/i;
 const LINE_WITH_PAGE_LABEL = /^(?:.{0,120} Page \d+ of \d+|Page \d+ of \d+ .{0,120})$/i;
 const KANOON_TITLE = /^.{1,200} vs .{1,200} on \d{1,2} \w+, \d{4}$/;
 

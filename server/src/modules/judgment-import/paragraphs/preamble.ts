@@ -17,7 +17,7 @@ const DOCUMENT_HEADING =
 const DELIVERY_STATEMENT =
   /^The (?:following )?(?:judge?ments?|orders?|opinions?)\b.{0,120}\b(?:w\w\w|were) (?:delivered ?(?:by\b|:|$)|as follows)[\s:-]*(.{0,100})$/i;
 const HEADNOTE_HEADING = /^(?:HEAD ?NOTES?|Head ?notes?†?|ACT|Issue for Consideration|SYLLABUS|CATCHWORDS)(?: ?:|$)/;
-const HEADNOTE_END = /^(?:JUDGMENT:$|Case Arising From$|[A-Z /]{5,40} JURISDICTION ?:)/;
+const HEADNOTE_END = /^(?:Case Arising From$|[A-Za-z /]{5,40} JURISDICTION ?:)/;
 const HEADER_FORMULA =
   /^(?:whether|to be referred|for (?:the )?(?:appell|petition|respond)|through|counsel for .{1,30}:|equivalent citations|\(|\[)|\bfor (?:the )?(?:appell|petition|respond)\w+\.?$|\b(?:reserved|pronounced|delivered|decided|heard) on\W*\d[^a-z]*(?:\w+\W+\d{4})?$/i;
 const CASE_DESCRIPTION = /^.{0,45}\d+ of \d{4}\b|^.{1,200} (?:v|vs|versus)\.? /i;
@@ -94,10 +94,8 @@ function findHeadnote(lines: Line[]): { start: number; end: number } | undefined
   const findEnd = (isEnd: (text: string) => boolean): number =>
     lines.findIndex(({ text }, index) => index > start && isEnd(text));
   const end = [
-    findEnd(
-      (text) =>
-        HEADNOTE_END.test(text) || DELIVERY_STATEMENT.test(text) || (isDocumentHeading(text) && !endsSentence(text)),
-    ),
+    findEnd((text) => HEADNOTE_END.test(text)),
+    findEnd((text) => DELIVERY_STATEMENT.test(text) || (isDocumentHeading(text) && !endsSentence(text))),
     findEnd(isOpinionHeading),
     findEnd((text) => parseMarker(text)?.number === 1),
   ].find((index) => index >= 0);
