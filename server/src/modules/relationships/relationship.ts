@@ -3,6 +3,7 @@ import { buildMemberVisibilityCondition } from '../../authorization/members.js';
 import { buildRequestPolicyCondition } from '../../authorization/profiles.js';
 import type { Context } from '../../context.js';
 import type { Executor } from '../../db/client.js';
+import { acquireTransactionLock } from '../../db/locks.js';
 import { buildSubquery, definePreparedQuery, nowPlaceholder, viewerIdPlaceholder } from '../../db/queries.js';
 import { users } from '../../db/schema/users.js';
 import { ApiError, requireFound } from '../../utils/errors.js';
@@ -77,8 +78,7 @@ export function runWithPairLock<Result>(
     throw new ApiError(400, 'validation_failed', 'memberId must differ from the id of the signed-in member');
   }
   return db.transaction(async (transaction) => {
-    const lockKey = `relationship:${[viewerId, memberId].sort().join()}`;
-    await transaction.execute(sql`select pg_advisory_xact_lock(hashtextextended(${lockKey}, 0))`);
+    await acquireTransactionLock(transaction, `relationship:${[viewerId, memberId].sort().join()}`);
     return operation(transaction);
   });
 }
