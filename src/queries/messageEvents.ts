@@ -4,9 +4,8 @@ import { api, type Message } from '../services/api';
 import { getAppServices } from '../services/appServices';
 import { getSession } from '../stores/sessionStore';
 import { useVisibleThreadStore } from '../stores/threadStore';
-import { applyMessage, restartQueries } from './messages';
+import { applyMessage, restartQueries, scheduleThreadRefresh } from './messages';
 import { useIsNotificationEnabled } from './notificationPreferences';
-import { threadsQueryKey } from './threads';
 
 /** Names the sender only: a message may be privileged, and a notification can appear on a locked screen. */
 async function showMessageNotification({ senderId, recipientId }: Message): Promise<void> {
@@ -29,7 +28,7 @@ export function useMessageSync(): void {
 
   useSocketEvent('connect', () => void restartQueries(['messages']));
   useSocketEvent('relationship:changed', () => void restartQueries(['messages']));
-  useSocketEvent('read', () => void restartQueries(threadsQueryKey));
+  useSocketEvent('read', scheduleThreadRefresh);
   useSocketEvent<Message>('message:deleted', applyMessage);
   useSocketEvent<Message>('message:new', (message) => {
     applyMessage(message);

@@ -17,6 +17,9 @@ import { MESSAGE_POLL_INTERVAL_MS, threadsQueryKey } from './threads';
 import type { Mutation } from './types';
 
 const PAGE_SIZE = 40;
+const THREAD_REFRESH_DELAY_MS = 150;
+
+let threadRefreshTimer: ReturnType<typeof setTimeout> | undefined;
 
 /** Hiding or restoring the other member changes which messages are readable, so it starts a new history. */
 const getHistoryQueryKey = ({ id, member }: Thread): QueryKey => ['messages', 'history', id, member !== null];
@@ -25,6 +28,14 @@ const getHistoryQueryKey = ({ id, member }: Thread): QueryKey => ['messages', 'h
 export async function restartQueries(queryKey: QueryKey): Promise<void> {
   await queryClient.cancelQueries({ queryKey });
   await queryClient.invalidateQueries({ queryKey });
+}
+
+/** Refetches previews, receipts and unread counts once for a burst of events. */
+export function scheduleThreadRefresh(): void {
+  threadRefreshTimer ??= setTimeout(() => {
+    threadRefreshTimer = undefined;
+    void restartQueries(threadsQueryKey);
+  }, THREAD_REFRESH_DELAY_MS);
 }
 
 /** Removes from the outbox those of `storedMessages` that it holds, even if their acknowledgements were lost. */
@@ -45,7 +56,7 @@ export function applyMessage(message: Message): void {
     (history = EMPTY_HISTORY) => mergeMessages(history, [message]),
   );
   confirmOutboxMessages([message]);
-  void restartQueries(threadsQueryKey);
+  scheduleThreadRefresh();
 }
 
 async function fetchChanges(memberId: string, afterRevision: number): Promise<Message[]> {
@@ -99,6 +110,16 @@ export function useLoadOlderMessagesMutation(thread: Thread): Mutation<string> {
       queryClient.setQueryData<MessageHistory>(getHistoryQueryKey(thread), (history) =>
         history?.olderCursor === cursor ? mergePage(history, page) : history,
       ),
+  });
+}
+
+/** Frees a file that was uploaded for a draft and then removed from it. A Storage file is not affected. */
+export function useDiscardAttachmentMutation(): Mutation<string> {
+  return useMutation({
+    mutationFn: (uploadId) => api.discardUpload(uploadId),
+    onSuccess: invalidatePlan,
+    // The server deletes an unattached upload after a day.
+    meta: { handledErrorCodes: ['network_error', 'timeout'] },
   });
 }
 

@@ -7,6 +7,7 @@ import { InputBar } from '../../components/InputBar';
 import { Column, Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { openQuotePicker } from '../../components/QuotePicker';
+import { useDiscardAttachmentMutation } from '../../queries/messages';
 import { useEmitTyping } from '../../queries/threadActivity';
 import type { MemberSummary } from '../../services/api';
 import { enqueueMessage } from '../../stores/outboxStore';
@@ -19,6 +20,7 @@ const MAX_MESSAGE_LENGTH = 4000;
 export const MessageComposer: FC<{ recipient: MemberSummary }> = ({ recipient }) => {
   const draft = useMessageDraft(recipient.id);
   const emitTyping = useEmitTyping(recipient.id);
+  const { mutate: discardAttachment } = useDiscardAttachmentMutation();
   const { text } = draft;
 
   function changeText(newText: string): void {
@@ -29,6 +31,13 @@ export const MessageComposer: FC<{ recipient: MemberSummary }> = ({ recipient })
   function sendDraft(): void {
     enqueueMessage(recipient, draft);
     saveMessageDraft(recipient.id, EMPTY_DRAFT);
+  }
+
+  function removeAttachment(): void {
+    saveMessageDraft(recipient.id, { text });
+    if (draft.attachment) {
+      discardAttachment(draft.attachment.uploadId);
+    }
   }
 
   function openAttachmentOptions(): void {
@@ -54,12 +63,7 @@ export const MessageComposer: FC<{ recipient: MemberSummary }> = ({ recipient })
 
   function renderAttachment(): ReactElement | undefined {
     const removeButton = (
-      <IconButton
-        icon="close-circle"
-        label="Remove attachment"
-        color="textSecondary"
-        onPress={() => saveMessageDraft(recipient.id, { text })}
-      />
+      <IconButton icon="close-circle" label="Remove attachment" color="textSecondary" onPress={removeAttachment} />
     );
     if (draft.quote) {
       return (
