@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
 import { useState, type FC } from 'react';
 import { useController, useForm, useFormContext } from 'react-hook-form';
+import { EditQueryState } from '../../components/EditQueryState';
 import { Column, Row } from '../../components/Layout';
 import { SwitchRow } from '../../components/ListRow';
 import { openOptionSheet } from '../../components/OptionSheet';
@@ -20,7 +21,6 @@ import {
   YEAR_INPUT_PROPS,
   type ExperienceFormValues,
 } from './careerForms';
-import { FormLoader } from './FormLoader';
 
 const MonthFields: FC<{ boundary: 'start' | 'end'; label: string }> = ({ boundary, label }) => {
   const { control } = useFormContext<ExperienceFormValues>();
@@ -90,7 +90,7 @@ const ExperienceForm: FC<{ entry?: Experience }> = ({ entry }) => {
 };
 
 export const EditExperienceScreen: FC<ScreenProps<'EditExperience'>> = ({ route }) => (
-  <FormLoader title="Experience" query={useProfileQuery(useAccount().id)}>
+  <EditQueryState title="Experience" query={useProfileQuery(useAccount().id)}>
     {({ details }) => <ExperienceForm entry={details?.experiences.find(({ id }) => id === route.params.entryId)} />}
-  </FormLoader>
+  </EditQueryState>
 );

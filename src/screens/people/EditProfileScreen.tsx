@@ -69,6 +69,10 @@ export const EditProfileScreen: FC<ScreenProps<'EditProfile'>> = ({ navigation }
         hint="Shown under your name"
         placeholder="What you work on"
         characterLimit={MAX_HEADLINE_LENGTH}
+        multiline
+        submitBehavior="blurAndSubmit"
+        returnKeyType="done"
+        style={{ minHeight: 72 }}
       />
       <FormProvider {...form}>
         <PracticeFields />

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
 import { useState, type FC } from 'react';
 import { useForm, useFormContext } from 'react-hook-form';
+import { EditQueryState } from '../../components/EditQueryState';
 import { FormTextField } from '../../components/TextField';
 import { useAccount } from '../../queries/account';
 import { useDeleteQualificationMutation, useProfileQuery, useSaveQualificationMutation } from '../../queries/profiles';
@@ -14,7 +15,6 @@ import {
   YEAR_INPUT_PROPS,
   type QualificationFormValues,
 } from './careerForms';
-import { FormLoader } from './FormLoader';
 
 const QualificationFields: FC = () => {
   const { control } = useFormContext<QualificationFormValues>();
@@ -65,9 +65,9 @@ const QualificationForm: FC<{ entry?: Qualification }> = ({ entry }) => {
 };
 
 export const EditQualificationScreen: FC<ScreenProps<'EditQualification'>> = ({ route }) => (
-  <FormLoader title="Qualification" query={useProfileQuery(useAccount().id)}>
+  <EditQueryState title="Qualification" query={useProfileQuery(useAccount().id)}>
     {({ details }) => (
       <QualificationForm entry={details?.qualifications.find(({ id }) => id === route.params.entryId)} />
     )}
-  </FormLoader>
+  </EditQueryState>
 );

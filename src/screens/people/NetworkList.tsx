@@ -6,13 +6,29 @@ import { usePushScreen } from '../../hooks/useAppNavigation';
 import { useNetworkQuery, type NetworkListName } from '../../queries/members';
 import type { RelatedMember } from '../../services/api';
 import { useUserId } from '../../stores/sessionStore';
-import { MemberListRow } from './MemberCard';
-import { FollowButton } from './RelationshipButtons';
+import { MemberCard, MemberListRow } from './MemberCard';
 
 const EMPTY_TITLES: Record<NetworkListName, string> = {
   connections: 'No connections yet',
   followers: 'No followers yet',
   following: 'Not following anyone yet',
+};
+
+const ConnectionRow: FC<{ member: RelatedMember }> = ({ member }) => {
+  const pushScreen = usePushScreen();
+  return (
+    <MemberListRow
+      member={member}
+      trailing={
+        <IconButton
+          icon="chatbubble-outline"
+          label={`Message ${member.name}`}
+          color="primary"
+          onPress={() => pushScreen('Thread', { memberId: member.id })}
+        />
+      }
+    />
+  );
 };
 
 interface NetworkListProps {
@@ -24,26 +40,13 @@ interface NetworkListProps {
 export const NetworkList: FC<NetworkListProps> = ({ memberId, listName, header }) => {
   const pushScreen = usePushScreen();
   const isOwn = useUserId() === memberId;
-
-  function renderAction(member: RelatedMember): ReactNode {
-    return listName === 'connections' && member.relationship.connectionStatus === 'connected' ? (
-      <IconButton
-        icon="chatbubble-outline"
-        label={`Message ${member.name}`}
-        color="primary"
-        onPress={() => pushScreen('Thread', { memberId: member.id })}
-      />
-    ) : (
-      <FollowButton key={member.id} member={member} isCompact />
-    );
-  }
-
+  const isContactList = isOwn && listName === 'connections';
   return (
     <PaginatedList
       query={useNetworkQuery(memberId, listName)}
-      layout="rows"
+      layout={isContactList ? 'rows' : 'cards'}
       header={header}
-      renderItem={({ item }) => <MemberListRow member={item} trailing={renderAction(item)} />}
+      renderItem={({ item }) => (isContactList ? <ConnectionRow member={item} /> : <MemberCard member={item} />)}
       emptyState={
         <EmptyState
           icon="people"

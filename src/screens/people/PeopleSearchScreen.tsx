@@ -11,6 +11,7 @@ import { SearchField } from '../../components/SearchField';
 import { SPACING } from '../../constants';
 import { SUGGESTED_JURISDICTIONS } from '../../constants/members';
 import type { PracticeArea } from '../../services/api';
+import type { ScreenProps } from '../../types/navigation/root';
 import { convertLabelsToOptions } from '../../utils/options';
 import { FirmResults, MemberResults, MemberSuggestions } from './SearchResults';
 
@@ -35,8 +36,8 @@ const JurisdictionFilter: FC<{ value: string; onChange(value: string): void }> =
   />
 );
 
-export const PeopleSearchScreen: FC = () => {
-  const [tabName, setTabName] = useState<'people' | 'firms'>('people');
+export const PeopleSearchScreen: FC<ScreenProps<'PeopleSearch'>> = ({ route }) => {
+  const [tabName, setTabName] = useState<'people' | 'firms'>(route.params?.tab ?? 'people');
   const [searchText, setSearchText] = useState('');
   const [practiceArea, setPracticeArea] = useState<PracticeArea>();
   const [jurisdiction, setJurisdiction] = useState('');

@@ -1,6 +1,7 @@
 import { useState, type FC } from 'react';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { EditQueryState } from '../../components/EditQueryState';
 import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { CredentialDetails } from '../../components/people/CredentialDetails';
@@ -9,7 +10,6 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { VERIFICATION_STATUS_TAGS } from '../../constants/verification';
 import { useVerificationQuery } from '../../queries/verification';
 import type { VerificationRequest, VerificationStatus } from '../../services/api';
-import { FormLoader } from './FormLoader';
 import { VerificationForm } from './VerificationForm';
 
 const STATUS_MESSAGES: Record<VerificationStatus, string> = {
@@ -47,7 +47,7 @@ const RequestStatus: FC<{ request: VerificationRequest; onEdit(): void }> = ({ r
 export const VerificationScreen: FC = () => {
   const [isEditing, setIsEditing] = useState(false);
   return (
-    <FormLoader title="Verification" query={useVerificationQuery()}>
+    <EditQueryState title="Verification" query={useVerificationQuery()}>
       {({ latestRequest }) =>
         latestRequest && !isEditing ? (
           <RequestStatus request={latestRequest} onEdit={() => setIsEditing(true)} />
@@ -55,6 +55,6 @@ export const VerificationScreen: FC = () => {
           <VerificationForm latestRequest={latestRequest} onDone={() => setIsEditing(false)} />
         )
       }
-    </FormLoader>
+    </EditQueryState>
   );
 };

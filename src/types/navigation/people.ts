@@ -5,7 +5,7 @@ export type PeopleRoutes = {
   EditQualification: { entryId?: string };
   Verification: undefined;
   Network: { memberId: string; initialList: 'connections' | 'followers' };
-  PeopleSearch: undefined;
+  PeopleSearch: { tab: 'firms' } | undefined;
   Connections: undefined;
   Notifications: undefined;
   PrivacySettings: undefined;

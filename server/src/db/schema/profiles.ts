@@ -1,7 +1,8 @@
 import { sql } from 'drizzle-orm';
-import { check, customType, date, index, pgTable, primaryKey, smallint, text, uuid } from 'drizzle-orm/pg-core';
+import { check, date, index, pgTable, primaryKey, smallint, text, uuid } from 'drizzle-orm/pg-core';
 import { uploads } from './files.js';
 import { defineUserReference } from './users.js';
+import { tsvector } from './word-vector.js';
 
 export const profilePhotos = pgTable(
   'profile_photos',
@@ -44,12 +45,10 @@ export const experiences = pgTable(
   ],
 );
 
-const defineTextSearchVector = customType<{ data: string }>({ dataType: () => 'tsvector' });
-
 /** The people search index. A trigger on `users` maintains it. */
 export const memberSearchTerms = pgTable(
   'member_search_terms',
-  { userId: defineUserReference().primaryKey(), terms: defineTextSearchVector().notNull() },
+  { userId: defineUserReference().primaryKey(), terms: tsvector().notNull() },
   // Every search would scan the pending list that `fastupdate` keeps.
   (table) => [index().using('gin', table.terms).with({ fastupdate: false })],
 );

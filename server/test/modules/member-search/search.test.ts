@@ -1,8 +1,9 @@
 import { beforeAll, expect, it } from 'vitest';
+import { users } from '../../../src/db/schema/users.js';
 import { ONBOARDING_BODY } from '../../support/auth.js';
 import { createMember, insertConnection, type TestMember } from '../../support/members.js';
 import { listIds } from '../../support/posts.js';
-import { setUpTestApp } from '../../support/test-app.js';
+import { setUpTestApp, testApp } from '../../support/test-app.js';
 
 setUpTestApp();
 
@@ -97,3 +98,15 @@ it.each([{ deletedAt: new Date(0) }, { suspendedAt: new Date(0) }, { onboardedAt
     expect(await searchNames({ query: 'baruah' })).toEqual([]);
   },
 );
+
+it('finds a connection and a whole word among more prefix matches than one rank holds', async () => {
+  const now = testApp.clock.getNow();
+  const namesake = { name: 'Rajesh Iyer', termsAcceptedAt: now, onboardedAt: now, createdAt: now };
+  await testApp.db
+    .insert(users)
+    .values(Array.from({ length: 400 }, (_, index) => ({ ...namesake, email: `rajesh${index}@pilcrow.example` })));
+  await createMember({ name: 'Vivek Raj' });
+  await insertConnection(viewer, await createMember({ name: 'Rajni Wani' }));
+
+  expect(await searchNames({ query: 'raj', limit: 3 })).toEqual(['Rajni Wani', 'Vivek Raj', 'Rajesh Iyer']);
+});
