@@ -182,6 +182,12 @@ CREATE TABLE "search_documents" (
 	CONSTRAINT "search_documents_judgment_id_unique" UNIQUE("judgment_id")
 );
 --> statement-breakpoint
+CREATE TABLE "search_party_spellings" (
+	"deletion_variant" text NOT NULL,
+	"word" text NOT NULL,
+	CONSTRAINT "search_party_spellings_deletion_variant_word_pk" PRIMARY KEY("deletion_variant","word")
+);
+--> statement-breakpoint
 CREATE TABLE "search_party_words" (
 	"word" text PRIMARY KEY NOT NULL,
 	"deletion_variants" text[] NOT NULL
@@ -195,6 +201,11 @@ CREATE TABLE "search_passages" (
 	"end_offset" integer NOT NULL,
 	"words" "tsvector" NOT NULL,
 	CONSTRAINT "search_passages_document_id_passage_index_pk" PRIMARY KEY("document_id","passage_index")
+);
+--> statement-breakpoint
+CREATE TABLE "search_phrase_filters" (
+	"document_id" integer PRIMARY KEY NOT NULL,
+	"bits" "bytea" NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "search_postings" (
@@ -651,6 +662,7 @@ ALTER TABLE "search_document_terms" ADD CONSTRAINT "search_document_terms_docume
 ALTER TABLE "search_documents" ADD CONSTRAINT "search_documents_judgment_id_judgments_id_fk" FOREIGN KEY ("judgment_id") REFERENCES "public"."judgments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "search_passages" ADD CONSTRAINT "search_passages_document_id_search_documents_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."search_documents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "search_passages" ADD CONSTRAINT "search_passages_paragraph_id_paragraphs_id_fk" FOREIGN KEY ("paragraph_id") REFERENCES "public"."paragraphs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "search_phrase_filters" ADD CONSTRAINT "search_phrase_filters_document_id_search_documents_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."search_documents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "judgment_sources" ADD CONSTRAINT "judgment_sources_judgment_id_judgments_id_fk" FOREIGN KEY ("judgment_id") REFERENCES "public"."judgments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "paragraphs" ADD CONSTRAINT "paragraphs_judgment_id_judgments_id_fk" FOREIGN KEY ("judgment_id") REFERENCES "public"."judgments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mentions" ADD CONSTRAINT "mentions_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

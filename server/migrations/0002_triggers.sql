@@ -202,8 +202,10 @@ FOR EACH ROW EXECUTE FUNCTION update_member_search_terms();
 -- Each import updates the counts of common terms. Free space keeps those updates heap-only.
 ALTER TABLE search_terms SET (fillfactor = 50);
 --> statement-breakpoint
--- Phrase verification reads thousands of passages, so they stay inline and uncompressed.
+-- Phrase verification reads thousands of these rows, so they stay inline and uncompressed.
 ALTER TABLE search_passages SET (toast_tuple_target = 8160);
+--> statement-breakpoint
+ALTER TABLE search_phrase_filters SET (toast_tuple_target = 8160), ALTER bits SET STORAGE EXTERNAL;
 --> statement-breakpoint
 -- Index-only scans need a current visibility map.
 ALTER TABLE search_postings SET (autovacuum_vacuum_insert_scale_factor = 0.01);

@@ -13,6 +13,9 @@ import { rootRoutes } from './root-routes.js';
 
 const MAX_BODY_BYTES = 100_000;
 
+/** A 5,000-character search in an Indian script is 45 KB once percent-encoded. */
+const HTTP_OPTIONS = { maxHeaderSize: 65_536 };
+
 export interface Dependencies extends Omit<Context, 'realtime'> {
   tls?: ServerOptions;
   /** Comma-separated addresses or CIDR ranges whose X-Forwarded-* headers are trusted. */
@@ -23,7 +26,7 @@ export interface Dependencies extends Omit<Context, 'realtime'> {
 export async function buildApp({ tls, trustedProxies, ...dependencies }: Dependencies): Promise<FastifyInstance> {
   const { db, logger } = dependencies;
   const app: FastifyInstance = Fastify({
-    https: tls ?? null,
+    ...(tls ? { https: { ...tls, ...HTTP_OPTIONS } } : { http: HTTP_OPTIONS }),
     trustProxy: trustedProxies,
     loggerInstance: logger,
     bodyLimit: MAX_BODY_BYTES,

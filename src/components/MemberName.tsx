@@ -28,6 +28,7 @@ export const MemberName: FC<MemberNameProps> = ({
         variant={variant}
         color={isOnGradient ? 'onGradient' : 'text'}
         numberOfLines={numberOfLines}
+        isCentered={isOnGradient}
         style={styles.shrinking}
       >
         {member.name}

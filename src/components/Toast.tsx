@@ -2,7 +2,15 @@ import { useEffect, type FC } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { BOX_SHADOWS, MIN_TOUCH_SIZE, RADII, SPACING, TAB_BAR_HEIGHT, type Colors } from '../constants';
+import {
+  BOX_SHADOWS,
+  FLOATING_BUTTON_SIZE,
+  MIN_TOUCH_SIZE,
+  RADII,
+  SPACING,
+  TAB_BAR_HEIGHT,
+  type Colors,
+} from '../constants';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { useStyles } from '../hooks/useTheme';
 import { useSheetStore } from '../stores/sheetStore';
@@ -72,6 +80,7 @@ const createStyles = (colors: Colors) =>
   StyleSheet.create({
     toast: {
       position: 'absolute',
+      minHeight: FLOATING_BUTTON_SIZE,
       left: SPACING.lg,
       right: SPACING.lg,
       borderRadius: RADII.control,

@@ -9,6 +9,8 @@ import {
   type UpdateQuestionBody,
 } from '../services/api';
 import { deleteDraft, QUESTION_DRAFT_KEY } from '../stores/questionDraftStore';
+import { judgmentsQueryKey } from './judgments';
+import { profilesQueryKey } from './members';
 import { usePaginatedQuery, type PaginatedQuery } from './pagination';
 import { queryClient } from './queryClient';
 import type { Mutation } from './types';
@@ -17,7 +19,13 @@ export const getQuestionKey = (questionId: string): string[] => ['questions', 'd
 
 /** Lists, reputation, profiles and a judgment's Discussion all derive from questions and answers. */
 export function invalidateQuestionViews(): void {
-  for (const queryKey of [['questions', 'list'], ['answers'], ['reputation'], ['profiles'], ['discussion']]) {
+  for (const queryKey of [
+    ['questions', 'list'],
+    ['answers'],
+    ['reputation'],
+    profilesQueryKey,
+    [...judgmentsQueryKey, 'discussion'],
+  ]) {
     void queryClient.invalidateQueries({ queryKey });
   }
 }
