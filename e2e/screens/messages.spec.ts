@@ -44,6 +44,7 @@ test('message screens', async ({ page, openSeededApp, checkScreen }) => {
 
   await getButton(page, /^Post by/).click();
   await getButton(page, /^Share/).click();
+  await getButton(page, 'Send in a message').click();
   await expect(getButton(page, 'Send to Rohan Kapadia')).toBeVisible();
   await getButton(page, /^Send to Kabir/).click();
   await expect(getText(getSheet(page), /^Sent$/)).toBeVisible();

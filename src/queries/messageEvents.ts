@@ -1,4 +1,5 @@
-import { useRef } from 'react';
+import { focusManager } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
 import { useSocketEvent } from '../hooks/useSocket';
 import { api, type Message } from '../services/api';
 import { getAppServices } from '../services/appServices';
@@ -6,6 +7,16 @@ import { getSession } from '../stores/sessionStore';
 import { useVisibleThreadStore } from '../stores/threadStore';
 import { applyMessage, restartQueries, scheduleThreadRefresh } from './messages';
 import { useIsNotificationEnabled } from './notificationPreferences';
+import { queryClient } from './queryClient';
+
+const POLL_INTERVAL_MS = 60_000;
+
+/** Recovers an event that was lost between server processes while this device stayed connected. */
+function pollMessages(): void {
+  if (focusManager.isFocused()) {
+    void queryClient.invalidateQueries({ queryKey: ['messages'] }, { cancelRefetch: false });
+  }
+}
 
 /** Names the sender only: a message may be privileged, and a notification can appear on a locked screen. */
 async function showMessageNotification({ senderId, recipientId }: Message): Promise<void> {
@@ -25,6 +36,11 @@ async function showMessageNotification({ senderId, recipientId }: Message): Prom
 export function useMessageSync(): void {
   const isNotificationEnabled = useIsNotificationEnabled('message');
   const receivedMessageIds = useRef(new Set<string>());
+
+  useEffect(() => {
+    const pollTimer = setInterval(pollMessages, POLL_INTERVAL_MS);
+    return () => clearInterval(pollTimer);
+  }, []);
 
   useSocketEvent('connect', () => void restartQueries(['messages']));
   useSocketEvent('relationship:changed', () => void restartQueries(['messages']));

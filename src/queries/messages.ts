@@ -13,7 +13,7 @@ import {
 } from './messageHistory';
 import { invalidatePlan } from './plan';
 import { queryClient } from './queryClient';
-import { MESSAGE_POLL_INTERVAL_MS, threadsQueryKey } from './threads';
+import { threadsQueryKey } from './threads';
 import type { Mutation } from './types';
 
 const PAGE_SIZE = 40;
@@ -88,7 +88,6 @@ export function useMessageHistoryQuery(thread: Thread): UseQueryResult<MessageHi
     queryKey: getHistoryQueryKey(thread),
     queryFn: () => synchronizeHistory(thread),
     staleTime: 0,
-    refetchInterval: MESSAGE_POLL_INTERVAL_MS,
   });
   const { data: history = EMPTY_HISTORY, refetch } = query;
   useEffect(() => confirmOutboxMessages(history.messages), [history]);

@@ -3,20 +3,24 @@ import type { SocketConnection } from '../services/socket';
 import { useIsOffline } from '../stores/networkStore';
 import { retryOutboxMessage, updateOutboxMessage, useOutboxStore, type OutboxMessage } from '../stores/outboxStore';
 import { useSocketStore } from '../stores/socketStore';
+import { useVisibleThreadStore } from '../stores/threadStore';
 import { getErrorCode, isRetryableError } from '../utils/errors';
 import { applyMessage } from './messages';
 import { showErrorToast } from './queryClient';
 
 const RETRY_DELAYS_MS = [1000, 2000, 4000];
 
-async function handleFailedAttempt({ clientId, retryCount }: OutboxMessage, error: unknown): Promise<void> {
+async function handleFailedAttempt({ clientId, recipient, retryCount }: OutboxMessage, error: unknown): Promise<void> {
   // After `unauthorized`, the socket reconnects with a refreshed token.
   const isRetryable = isRetryableError(error) || getErrorCode(error) === 'unauthorized';
   if (isRetryable && retryCount < RETRY_DELAYS_MS.length) {
     updateOutboxMessage(clientId, { status: 'sending', retryCount: retryCount + 1 });
     await new Promise((resolve) => setTimeout(resolve, RETRY_DELAYS_MS[retryCount]));
-  } else {
-    updateOutboxMessage(clientId, { status: 'failed', retryCount });
+    return;
+  }
+  updateOutboxMessage(clientId, { status: 'failed', retryCount });
+  // In the visible thread, the toast would cover the message's own retry control.
+  if (!isRetryable || recipient.id !== useVisibleThreadStore.getState().memberId) {
     showErrorToast(error, () => retryOutboxMessage(clientId));
   }
 }

@@ -6,9 +6,6 @@ import { getPaginatedItems, usePaginatedQuery, type Page, type PaginatedQuery } 
 import { PERSISTED_QUERY_OPTIONS } from './persistence';
 import { queryClient } from './queryClient';
 
-/** Recovers an event that was lost between server processes while this device stayed connected. */
-export const MESSAGE_POLL_INTERVAL_MS = 60_000;
-
 export const threadsQueryKey = ['messages', 'threads'];
 
 const threadListQueryKey = [...threadsQueryKey, 'list'];
@@ -69,7 +66,6 @@ export function useThreadQuery(memberId: string): UseQueryResult<Thread> {
     queryFn: () => fetchThread(memberId),
     initialData: () => findCachedThread(memberId),
     staleTime: 0,
-    refetchInterval: MESSAGE_POLL_INTERVAL_MS,
   });
 }
 
@@ -77,7 +73,6 @@ export function useUnreadMessageCount(): number {
   const { data } = useQuery({
     queryKey: [...threadsQueryKey, 'unreadCount'],
     queryFn: () => api.getUnreadMessageCount(),
-    refetchInterval: MESSAGE_POLL_INTERVAL_MS,
     ...PERSISTED_QUERY_OPTIONS,
   });
   return data?.unreadCount ?? 0;

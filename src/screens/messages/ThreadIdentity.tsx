@@ -17,9 +17,10 @@ export const ThreadAvatar: FC<{ thread: Thread; size: number }> = ({ thread: { m
     </View>
   );
 
+/** Omits the Pro badge, which would truncate most names on a narrow phone. */
 export const ThreadName: FC<{ thread: Thread }> = ({ thread }) =>
   thread.member ? (
-    <MemberName member={thread.member} />
+    <MemberName member={{ ...thread.member, isPro: false }} />
   ) : (
     <AppText variant="bodyStrong" color="textSecondary" numberOfLines={1}>
       {getThreadTitle(thread)}
