@@ -1,6 +1,5 @@
-import { and, desc, eq, or, sql } from 'drizzle-orm';
-import { buildFirmAdminCondition, buildFirmVisibilityCondition } from '../../authorization/firms.js';
-import { buildMemberVisibilityCondition } from '../../authorization/members.js';
+import { and, desc, eq, sql } from 'drizzle-orm';
+import { buildFirmMemberVisibilityCondition, buildFirmVisibilityCondition } from '../../authorization/firms.js';
 import type { Context } from '../../context.js';
 import { definePreparedQuery, nowPlaceholder, viewerIdPlaceholder } from '../../db/queries.js';
 import { firmMembers } from '../../db/schema/firms.js';
@@ -33,8 +32,7 @@ const getMembersQuery = definePreparedQuery((db) =>
         eq(firmMembers.status, sql.placeholder('status')),
         buildBeforeCursorCondition(firmMembers.createdAt, firmMembers.userId),
         buildFirmVisibilityCondition(firmIdPlaceholder),
-        or(eq(firmMembers.status, 'active'), buildFirmAdminCondition(viewerIdPlaceholder, firmIdPlaceholder)),
-        buildMemberVisibilityCondition(viewerIdPlaceholder, firmMembers.userId),
+        buildFirmMemberVisibilityCondition(viewerIdPlaceholder),
       ),
     )
     .orderBy(desc(firmMembers.createdAt), desc(firmMembers.userId))

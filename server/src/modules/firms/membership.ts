@@ -33,8 +33,9 @@ async function recordConsent(
   return { ...key, previousStatus: previous?.status, status, isAdmin: previous?.isAdmin ?? false };
 }
 
-async function assertAdminRemains(transaction: Executor, firmId: string): Promise<void> {
-  if ((await listActiveAdminIds(transaction, firmId)).length === 0) {
+async function assertOtherAdminExists(transaction: Executor, { firmId, memberId }: MembershipKey): Promise<void> {
+  const adminIds = await listActiveAdminIds(transaction, firmId);
+  if (adminIds.every((adminId) => adminId === memberId)) {
     throw new ApiError(409, 'last_firm_admin', 'A firm must keep at least one active admin');
   }
 }
@@ -78,8 +79,8 @@ export async function removeFirmMember(context: Context, actorId: string, key: M
   const previousStatus = await runWithFirmLock(context.db, key.firmId, async (transaction) => {
     const requireFirm = actorId === key.memberId ? requireVisibleFirm : requireAdministeredFirm;
     await requireFirm(transaction, actorId, key.firmId);
+    await assertOtherAdminExists(transaction, key);
     const [membership] = await transaction.delete(firmMembers).where(buildMembershipCondition(key)).returning();
-    await assertAdminRemains(transaction, key.firmId);
     return membership?.status;
   });
   await updateMembershipNotifications(context, { ...key, previousStatus, status: undefined });
@@ -88,6 +89,9 @@ export async function removeFirmMember(context: Context, actorId: string, key: M
 export function setFirmAdmin({ db }: Context, actorId: string, key: MembershipKey, isAdmin: boolean): Promise<void> {
   return runWithFirmLock(db, key.firmId, async (transaction) => {
     await requireAdministeredFirm(transaction, actorId, key.firmId);
+    if (!isAdmin) {
+      await assertOtherAdminExists(transaction, key);
+    }
     const [membership] = await transaction
       .update(firmMembers)
       .set({ isAdmin })
@@ -100,6 +104,5 @@ export function setFirmAdmin({ db }: Context, actorId: string, key: MembershipKe
       )
       .returning();
     requireFound(membership, 'Firm member');
-    await assertAdminRemains(transaction, key.firmId);
   });
 }

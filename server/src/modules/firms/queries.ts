@@ -1,7 +1,6 @@
 import { and, desc, eq, gt, not, sql, type SQL } from 'drizzle-orm';
-import { buildFirmAdminCondition, buildFirmVisibilityCondition } from '../../authorization/firms.js';
+import { buildFirmMemberVisibilityCondition, buildFirmVisibilityCondition } from '../../authorization/firms.js';
 import { buildJobOpenCondition } from '../../authorization/jobs.js';
-import { buildMemberVisibilityCondition } from '../../authorization/members.js';
 import type { Context } from '../../context.js';
 import { selectCappedCount } from '../../db/capped-count.js';
 import { buildSubquery, definePreparedQuery, nowPlaceholder, viewerIdPlaceholder } from '../../db/queries.js';
@@ -47,13 +46,13 @@ const listItemSelection = {
   `),
 };
 
-function selectMemberCount(condition: SQL | undefined): SQL<number> {
+function selectMemberCount(status: Membership['status']): SQL<number> {
   return selectCappedCount(
     firmMembers,
     and(
       eq(firmMembers.firmId, firms.id),
-      condition,
-      buildMemberVisibilityCondition(viewerIdPlaceholder, firmMembers.userId),
+      eq(firmMembers.status, status),
+      buildFirmMemberVisibilityCondition(viewerIdPlaceholder),
     ),
   );
 }
@@ -63,10 +62,8 @@ const getFirmQuery = definePreparedQuery((db) =>
     .select({
       ...listItemSelection,
       about: firms.about,
-      memberCount: selectMemberCount(eq(firmMembers.status, 'active')),
-      joinRequestCount: selectMemberCount(
-        and(eq(firmMembers.status, 'requested'), buildFirmAdminCondition(viewerIdPlaceholder, firms.id)),
-      ),
+      memberCount: selectMemberCount('active'),
+      joinRequestCount: selectMemberCount('requested'),
       openJobCount: selectCappedCount(jobs, and(eq(jobs.firmId, firms.id), buildJobOpenCondition(nowPlaceholder))),
     })
     .from(firms)

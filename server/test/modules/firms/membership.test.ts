@@ -164,6 +164,15 @@ describe('admins', () => {
     expect(responses.map(({ statusCode }) => statusCode).sort()).toEqual([204, 409]);
   });
 
+  it('lists an admin for another admin whom they block', async () => {
+    const firm = await createFirm();
+    const secondAdmin = await createFirmAdmin(firm);
+
+    await insertBlock(secondAdmin, firm.admin);
+
+    expect(await listItemIds(firm.admin, `${firm.path}/members`)).toContain(secondAdmin.id);
+  });
+
   it('omits a plain membership from the firms that a member administers', async () => {
     const member = await createFirmMember(await createFirm());
 
