@@ -54,7 +54,7 @@ test('an admin edits the about text and the logo', async ({ page, createMember }
   await openApp(page, admin, `/firms/${firmId}`);
 
   await chooseFirmOption(page, 'Edit page');
-  await getField(page, 'About').fill('Tax appeals since 1990.');
+  await page.getByRole('textbox', { name: 'About' }).fill('Tax appeals since 1990.');
   await chooseFiles(page, getButton(page, 'Add logo'), [createImageFile()]);
   await expect(getButton(page, 'Change logo')).toBeVisible();
   await getButton(page, 'Save changes').click();

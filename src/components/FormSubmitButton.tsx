@@ -22,7 +22,7 @@ export function FormSubmitButton<Values extends FieldValues>({
     <Column gap="sm">
       {errorCount > 0 && (
         <AppText variant="small" color="error" isCentered>
-          Check {formatCount(errorCount, 'field')} above
+          {formatCount(errorCount, 'field')} to correct
         </AppText>
       )}
       <Button {...buttonProps} />

@@ -64,7 +64,7 @@ export const FirmForm: FC<FirmFormProps> = ({
         name="location"
         label="Location"
         hint="Optional"
-        placeholder="Mumbai"
+        placeholder="City or region"
         autoCapitalize="words"
         characterLimit={MAX_LENGTHS.location}
       />

@@ -7,8 +7,9 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SearchField } from '../../components/SearchField';
 import { Tag } from '../../components/Tag';
+import { useAccount } from '../../queries/account';
 import { useAddFirmMemberMutation, useFirmMembersQuery } from '../../queries/firmMembers';
-import { useMemberSearchQuery } from '../../queries/members';
+import { useMemberSearchQuery, useNetworkQuery } from '../../queries/members';
 import { getPaginatedItems } from '../../queries/pagination';
 import type { MembershipStatus, MemberSummary } from '../../services/api';
 import type { ScreenProps } from '../../types/navigation/root';
@@ -46,6 +47,7 @@ export const InviteFirmMemberScreen: FC<ScreenProps<'InviteFirmMember'>> = ({ ro
   const [searchText, setSearchText] = useState('');
   const [query] = useDebounce(searchText.trim(), SEARCH_DELAY_MS);
   const searchQuery = useMemberSearchQuery({ query });
+  const connectionsQuery = useNetworkQuery(useAccount().id, 'connections');
   const firmMembers = [
     ...getPaginatedItems(useFirmMembersQuery(firmId, 'active').data),
     ...getPaginatedItems(useFirmMembersQuery(firmId, 'invited').data),
@@ -54,7 +56,7 @@ export const InviteFirmMemberScreen: FC<ScreenProps<'InviteFirmMember'>> = ({ ro
     <Screen>
       <ScreenHeader title="Invite colleagues" />
       <PaginatedList
-        query={searchQuery}
+        query={query ? searchQuery : connectionsQuery}
         layout="rows"
         header={
           <SearchField placeholder="Search by name" maxLength={80} value={searchText} onChangeText={setSearchText} />
@@ -75,7 +77,7 @@ export const InviteFirmMemberScreen: FC<ScreenProps<'InviteFirmMember'>> = ({ ro
         emptyState={
           <EmptyState
             icon="search"
-            title="Nobody found"
+            title={query ? 'Nobody found' : 'Search for a colleague'}
             message="Colleagues need a Pilcrow account before you can invite them."
           />
         }

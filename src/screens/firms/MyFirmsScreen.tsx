@@ -47,8 +47,12 @@ export const MyFirmsScreen: FC<ScreenProps<'MyFirms'>> = ({ navigation }) => {
             <EmptyState
               icon="business-outline"
               title="No firms yet"
-              message="Create your firm’s page, or find it and ask to join."
-              action={{ label: 'Find your firm', icon: 'search', onPress: () => navigation.navigate('PeopleSearch') }}
+              message="Create a page for your firm, or find its page and ask to join."
+              action={{
+                label: 'Find your firm',
+                icon: 'search',
+                onPress: () => navigation.navigate('PeopleSearch', { tab: 'firms' }),
+              }}
             />
             <SuggestedFirms />
           </>

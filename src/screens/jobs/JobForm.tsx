@@ -79,7 +79,7 @@ export const JobForm: FC<PropsWithChildren<JobFormProps>> = ({
         control={control}
         name="title"
         label="Job title"
-        placeholder="Associate, commercial disputes"
+        placeholder="e.g. Associate, disputes"
         characterLimit={MAX_LENGTHS.title}
       />
       <Controller
@@ -100,7 +100,7 @@ export const JobForm: FC<PropsWithChildren<JobFormProps>> = ({
           control={control}
           name="location"
           label="Location"
-          placeholder="Mumbai"
+          placeholder="City or region"
           autoCapitalize="words"
           characterLimit={MAX_LENGTHS.location}
         />
@@ -137,7 +137,7 @@ export const JobForm: FC<PropsWithChildren<JobFormProps>> = ({
         name="pay"
         label="Pay"
         hint="Optional"
-        placeholder="₹12–15 lakh a year"
+        placeholder="e.g. ₹12–15 lakh a year"
         characterLimit={MAX_LENGTHS.pay}
       />
       <Controller
