@@ -24,6 +24,16 @@ type ReadResult = UnreadSource | { status: 'read'; location: string; record: Jud
 export type ImportResult =
   UnreadSource | { status: 'imported'; location: string; record: JudgmentRecord; judgmentId: string };
 
+interface PendingSave {
+  record: JudgmentRecord;
+  result: Promise<ImportResult>;
+}
+
+/** Concurrent saves let this process parse one judgment while PostgreSQL stores another. */
+const MAX_PENDING_SAVE_COUNT = 3;
+/** Bounds memory: a longer judgment is saved alone. */
+const MAX_PENDING_TEXT_LENGTH = 500_000;
+
 function parseLine(location: string, bytes: Buffer): ReadResult {
   try {
     return { status: 'read', location, record: parseJudgmentRecord(JSON.parse(decodeText(bytes))) };
@@ -56,27 +66,51 @@ async function* readPath(path: string, suppliedFields?: SuppliedFields): AsyncGe
   }
 }
 
-async function importRecord(db: Database, location: string, record: JudgmentRecord): Promise<ImportResult> {
+async function saveRecord(db: Database, location: string, record: JudgmentRecord): Promise<ImportResult> {
   try {
     return { status: 'imported', location, record, judgmentId: await saveJudgment(db, record) };
   } catch (error) {
-    // An outage ends the import instead of failing each remaining record.
-    await assertDatabaseReachable(db);
     return { status: 'failed', location, cause: getErrorMessage(error) };
   }
 }
 
-/** Imports files and directories in order, and yields the result of each record. A bad record stops nothing. */
+/** False while `record` would exceed a limit, or could update the same judgment as a pending one. */
+function canStartSave(record: JudgmentRecord, pendingSaves: PendingSave[]): boolean {
+  const records = pendingSaves.map((pending) => pending.record);
+  const textLength = records.reduce((length, { text }) => length + text.length, record.text.length);
+  const mayConflict = records.some(({ id, decidedOn }) => decidedOn === record.decidedOn || (id && id === record.id));
+  return records.length < MAX_PENDING_SAVE_COUNT && textLength <= MAX_PENDING_TEXT_LENGTH && !mayConflict;
+}
+
+async function* saveRecords(db: Database, paths: string[], options: ImportOptions): AsyncGenerator<ImportResult> {
+  const pendingSaves: PendingSave[] = [];
+  for (const path of paths) {
+    for await (const source of readPath(path, options.suppliedFields)) {
+      if (source.status !== 'read') {
+        yield source;
+        continue;
+      }
+      const record = { ...source.record, ...options.flags };
+      while (pendingSaves.length > 0 && !canStartSave(record, pendingSaves)) {
+        yield* pendingSaves.splice(0, 1).map(({ result }) => result);
+      }
+      pendingSaves.push({ record, result: saveRecord(db, source.location, record) });
+    }
+  }
+  yield* pendingSaves.map(({ result }) => result);
+}
+
+/** Imports files and directories and yields the result of each record. A bad record stops nothing. */
 export async function* importJudgments(
   db: Database,
   paths: string[],
   options: ImportOptions = {},
 ): AsyncGenerator<ImportResult> {
-  for (const path of paths) {
-    for await (const result of readPath(path, options.suppliedFields)) {
-      yield result.status === 'read'
-        ? await importRecord(db, result.location, { ...result.record, ...options.flags })
-        : result;
+  for await (const result of saveRecords(db, paths, options)) {
+    yield result;
+    if (result.status === 'failed') {
+      // An outage ends the import instead of failing each remaining record.
+      await assertDatabaseReachable(db);
     }
   }
 }

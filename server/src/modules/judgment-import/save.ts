@@ -71,8 +71,11 @@ async function upsertJudgment(transaction: Executor, record: JudgmentRecord, tex
  * Inserts or updates one judgment in one transaction and returns its library id. An optional field that `record`
  * omits keeps its stored value.
  */
-export function saveJudgment(db: Executor, record: JudgmentRecord): Promise<string> {
+export async function saveJudgment(db: Executor, record: JudgmentRecord): Promise<string> {
   const parsedParagraphs = parseParagraphs(record.text);
+  if (parsedParagraphs.length === 0) {
+    throw new Error('text: No paragraph was found');
+  }
   const textHash = createHash('sha256').update(JSON.stringify(parsedParagraphs)).digest('hex');
   const printedCitations = findOwnCitations(getFrontMatter(parsedParagraphs));
   return db.transaction(async (transaction) => {

@@ -44,10 +44,12 @@ const OTHER_COURTS: [name: string, pattern: RegExp][] = [
 const LEADING_FORMULA = /^(?:(?:in|before) )?(?:the )?(?:hon['’]?ble |honou?rable )?/i;
 const MINOR_WORDS = new Set(['of', 'and', 'at', 'for', 'the', 'in']);
 
+/** Keeps the capitals of an abbreviation, unless every word of `name` is in capitals. */
 function convertToTitleCase(name: string): string {
-  return name
-    .toLowerCase()
-    .replace(/[\p{L}'’]+/gu, (word) => (MINOR_WORDS.has(word) ? word : word.charAt(0).toUpperCase() + word.slice(1)));
+  const words = name === name.toUpperCase() && name.includes(' ') ? name.toLowerCase() : name;
+  return words.replace(/[\p{L}'’]+/gu, (word) =>
+    MINOR_WORDS.has(word.toLowerCase()) ? word.toLowerCase() : word.charAt(0).toUpperCase() + word.slice(1),
+  );
 }
 
 /** Returns the standard name of the court that `name` spells, if the court is a listed one. */
@@ -69,9 +71,5 @@ export function normalizeCourtName(name: string): string {
     .replace(LEADING_FORMULA, '')
     .replaceAll(' & ', ' and ')
     .replace(/(?<=\p{L}{3})[.,:]$/u, '');
-  const isSingleCase = bareName === bareName.toUpperCase() || bareName === bareName.toLowerCase();
-  const isAbbreviation = !bareName.includes(' ');
-  return (
-    findKnownCourt(singleSpacedName) ?? (isSingleCase && !isAbbreviation ? convertToTitleCase(bareName) : bareName)
-  );
+  return findKnownCourt(singleSpacedName) ?? convertToTitleCase(bareName);
 }

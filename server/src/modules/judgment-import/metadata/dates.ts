@@ -13,7 +13,7 @@ const DECISION_LABEL =
 const WEEKDAY = '(?:(?:mon|tues|wednes|thurs|fri|satur|sun)day,? (?:the )?)?';
 
 const LABELLED_DATE = new RegExp(
-  `(?<!impugned.{0,60})(?:${DECISION_LABEL})[\\s:.\\-–]*${WEEKDAY}(${DATE})(?!\\d)`,
+  `(?:${DECISION_LABEL})(?<!\\b(?:impugned|from|against|arising)\\b.{0,200})[\\s:.\\-–]*${WEEKDAY}(${DATE})(?!\\d)`,
   'gi',
 );
 const DATE_LINE = new RegExp(

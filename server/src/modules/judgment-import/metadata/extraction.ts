@@ -1,3 +1,4 @@
+import { findCitations } from '../../citations/parser.js';
 import { parseParagraphs } from '../paragraphs/parser.js';
 import type { ParsedParagraph } from '../paragraphs/types.js';
 import { isProse } from '../paragraphs/lines.js';
@@ -18,13 +19,15 @@ const NON_COURT_WORD =
   /\b(?:v|vs|versus|from|justice [A-Z]|judge?ment|order|reports|through|appellant|petitioner|respondent)s?\b/i;
 /** Citations and report series that belong to one court. */
 const COURTS_BY_SERIES: [pattern: RegExp, court: string][] = [
-  [/\bINSC\b|\[\d{4}\] (?:SUPP\. )?\d+ S\.C\.R\./, 'Supreme Court of India'],
+  [/\bINSC\b|^AIR \d{4} (?:SC|SUPREME COURT) |\[\d{4}\] (?:SUPP\. )?\d+ S\.C\.R\./, 'Supreme Court of India'],
   [/\bUKSC\b/, 'Supreme Court of the United Kingdom'],
 ];
 const MAX_SIGNATURE_LINE_COUNT = 20;
 
 function findCourt(headerLines: string[]): string | undefined {
-  const lines = headerLines.map((line) => line.replace(/^\W+/, ''));
+  const lines = headerLines.map((line) =>
+    line.slice(findCitations(line)[0]?.end).replace(/^(?:court ?:)?\P{L}*/iu, ''),
+  );
   const index = lines.findIndex((line) => COURT_LINE.test(line) && !NON_COURT_WORD.test(line));
   const [name, nextLine = ''] = index < 0 ? [] : lines.slice(index);
   // The seat can be on the next line: `HIGH COURT OF JUDICATURE` / `AT PATNA`.

@@ -27,7 +27,7 @@ function startsAfter({ run }: LinkedMarker, { lineIndex }: Marker): boolean {
 
 /**
  * Appends each marker to the most recent run that it continues, which closes the runs that started in between.
- * Quotation marks are often unbalanced, so a quoted marker can continue an unquoted run but leaves it open.
+ * A marker that seems quoted or part of a sentence leaves an unquoted run open for a better successor.
  */
 function buildRuns(markers: Marker[], startsOpinion: MarkerPredicate): LinkedMarker[] {
   let runEnds: LinkedMarker[] = [];
@@ -38,7 +38,7 @@ function buildRuns(markers: Marker[], startsOpinion: MarkerPredicate): LinkedMar
     linked.run.push(linked);
     const isClosed = (last: LinkedMarker): boolean =>
       predecessor
-        ? (last === predecessor && (last.isQuoted || !marker.isQuoted)) ||
+        ? (last === predecessor && (last.isQuoted || marker.score > 0)) ||
           (marker.score === 1 && startsAfter(last, predecessor))
         : marker.number === 1 && startsOpinion(marker);
     runEnds = [...runEnds.filter((last) => !isClosed(last)), linked].slice(-MAX_OPEN_RUN_COUNT);
@@ -53,9 +53,7 @@ function findEnclosedMarkers(markers: LinkedMarker[]): LinkedMarker[] {
       return [];
     }
     // Two stray numbers can be consecutive by chance, so a run that starts midway encloses only shorter runs.
-    const maxInnerLength = run.slice(0, 1).some(({ number, isIntroduced }) => number <= 2 && !isIntroduced)
-      ? Infinity
-      : run.length;
+    const maxInnerLength = (run[0]?.number ?? 0) <= 2 ? Infinity : run.length;
     return markers
       .slice(markers.lastIndexOf(predecessor, index) + 1, index)
       .filter((inner) => startsAfter(inner, predecessor) && (inner.run.at(-1)?.lineIndex ?? 0) < lineIndex)

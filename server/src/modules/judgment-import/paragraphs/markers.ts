@@ -60,7 +60,7 @@ function isIntroduction(text: string): boolean {
 
 /** Scores a marker from the text on both sides of it. */
 function scoreContext(
-  { style }: ParsedMarker,
+  { style, text }: ParsedMarker,
   previousText: string,
   followingText: string,
   isWrapped: boolean,
@@ -69,15 +69,18 @@ function scoreContext(
   const isReference = /\b(?:articles?|sections?|rules?|paragraphs?|paras?|page|nos?\.|arts?\.)$/i.test(
     previousText.slice(-12),
   );
-  if ((isWrapped && (isReference || /^\p{Ll}/u.test(followingText))) || endsListItem(previousText)) {
+  const isInSentence = isWrapped ? isReference || /^\p{Ll}/u.test(followingText) : isReference && isProse(previousText);
+  if (isInSentence || endsListItem(previousText)) {
     return NESTED_SCORE;
   }
   if (style === 'bare') {
-    const score = FOOTNOTE_VOCABULARY.test(followingText.slice(0, 150)) ? WEAK_SCORE : PLAUSIBLE_SCORE;
-    return isProse(followingText) && !isMidSentence ? score : NESTED_SCORE;
+    const isLikeFootnote = FOOTNOTE_VOCABULARY.test(followingText.slice(0, 150));
+    const isSentence = isProse(followingText) || (endsSentence(text) && !isLikeFootnote);
+    const score = isLikeFootnote ? WEAK_SCORE : PLAUSIBLE_SCORE;
+    return isSentence && !isMidSentence ? score : NESTED_SCORE;
   }
   if (!isProse(followingText)) {
-    return endsSentence(followingText) && !isUpperCase(followingText) ? PLAUSIBLE_SCORE : WEAK_SCORE;
+    return (endsSentence(text) || endsIntroduction(text)) && !isUpperCase(text) ? PLAUSIBLE_SCORE : WEAK_SCORE;
   }
   return isMidSentence || style === 'parentheses' ? PLAUSIBLE_SCORE : 1;
 }

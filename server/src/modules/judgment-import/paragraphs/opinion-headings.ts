@@ -13,7 +13,7 @@ export interface OpinionHeading {
 
 const NAME_WORD = String.raw`\p{Lu}[\p{L}'’-]*(?:\. ?| |(?=,))`;
 const UPPER_CASE_WORD = String.raw`(?:Dr|\p{Lu}[\p{Lu}'’-]*)(?:\. ?| |(?=,))`;
-const OFFICE = String.raw`(?:, ?)?(?:C\.? ?J\.? ?I|A?\.?C\.? ?J|JJ|LJ|J)\b\.?`;
+const OFFICE = String.raw`(?:, ?)?(?:C\.? ?J\.? ?I|A?\.?C\.? ?J|JJ|LJ|J|(?<=, )(?:Judge|JUDGE|Chief Justice))\b\.?`;
 const STANCE = String.raw`(?:[Dd]issent|DISSENT|[Cc]oncur|CONCUR|[Mm]ajority|MAJORITY|[Mm]inority|[Oo]ral|ORAL|[Ff]or |[Oo]n behalf|with whom|[Ss]upplement|[Ss]eparate)`;
 const QUALIFIER = String.raw`(?:[:,]? ?[([][^()]{0,30}${STANCE}[^()]{0,150}[)\]]|,? (?:partly )?(?:dissenting|concurring)(?: in part)?(?=[.:]|$))`;
 const JUDGE = String.raw`(?:${NAME_WORD}){1,6}(?:(?:and|AND|&) (?:${NAME_WORD}){1,6})?${OFFICE}`;
@@ -39,7 +39,7 @@ const REFERENCE_TO_COLLEAGUE = /\b(?:I|we)\b.{0,120}\b(?:agree|concur|dissent|re
 const SECTION_LABEL = /^(?:part|annexure|schedule|appendix|section|exhibit|form)\b/i;
 const OPINION_VOCABULARY = /^(?=.{1,80}$).*(?:dissent|concurr|opinion|justice|judge\b|\bJ\b|order of the court)/i;
 const MAX_HEADING_LENGTH = 250;
-const MAX_EPIGRAPH_LINE_COUNT = 12;
+const MAX_EPIGRAPH_LINE_COUNT = 20;
 
 /** The title in a line that holds only a judge's name or the description of an opinion. */
 export function parseStandaloneHeading(text: string): string | undefined {
@@ -78,10 +78,11 @@ export function findOpinionHeadings(lines: Line[]): OpinionHeading[] {
     }
     const isPreviousOpen = (isProse(previousText) && previousText.length > 40) || /^\p{Ll}/u.test(previousText);
     const isInSentence = isPreviousOpen && (!endsSentence(previousText) || endsIntroduction(previousText));
-    const precedesFirstNumber = lines
+    const precedesNumber = lines
       .slice(lineIndex + 1, lineIndex + MAX_EPIGRAPH_LINE_COUNT)
-      .some((line) => standaloneTitle && parseMarker(line.text)?.number === 1);
-    if ((isInSentence && !precedesFirstNumber) || (standaloneTitle && /^[\p{Ll},;]/u.test(nextText))) {
+      .map((line) => parseMarker(line.text)?.number)
+      .some((number, offset) => standaloneTitle && (number === 1 || (offset === 0 && number !== undefined)));
+    if ((isInSentence && !precedesNumber) || (standaloneTitle && /^[\p{Ll},;]/u.test(nextText))) {
       return [];
     }
     const isFullName = /^(?:Dr|\p{Lu})\b|\p{Lu}{3}|JJ|dissent|concur|opinion/u.test(title);

@@ -14,7 +14,7 @@ export interface Opinion {
 }
 
 const SIGNATURE =
-  /^(?:[.…_ -]{4,}[ ,]*(?:C\.?J\.?I?|J)\b|\(?sd\/|Headnotes prepared by|(?:[([][\p{L} .]{3,50}[)\]] )?(?:JUDGE|Judge|CHIEF JUSTICE|Member ?\(\w+\)|Chairperson)$|[([]Justice [\p{L} .]{3,50}[)\]])/iu;
+  /^(?:[.…_ -]{4,}[ ,]*(?:C\.?J\.?I?|J)\b|\(?sd\/|Headnotes prepared by|(?:[([][\p{L} .]{3,50}[)\]] |.{0,25}\d{4}\.? )?(?:Judge|Chief Justice|Member ?\(\w+\)|Chairperson)$|[([]Justice [\p{L} .]{3,50}[)\]])/iu;
 const RECORD_OF_PROCEEDINGS = /^ITEM NO\b/;
 /** A table of contents or an epigraph can put this many lines between a heading and its running text. */
 const MAX_LINES_BEFORE_TEXT = 6;

@@ -5,10 +5,11 @@ const MAX_PAGE_LENGTH = 7000;
 /** Bare numbers are page numbers once this many count upwards at page intervals. */
 const MIN_PAGE_SEQUENCE_LENGTH = 4;
 const MIN_HEADER_REPETITION_COUNT = 3;
+const MIN_HEADER_SHARE = 0.75;
 
 const PAGE_LABEL =
   /^(?:Page (?:No\.? ?|\| ?)?\d+(?: of \d+)?|\d+ ?\| ?P ?a ?g ?e|[-:]+ ?\d{1,4} ?[-:]+|Indian Kanoon - http\S+(?: \d+)?)$/i;
-const LINE_WITH_PAGE_LABEL = /^(?:.{0,120} Page \d+ of \d+|Page \d+ of \d+ .{0,120})$/i;
+const LINE_WITH_PAGE_LABEL = /^(?:.{0,120} Page \d+ of \d+|Page \d+ of \d+ .{0,120})$/;
 const KANOON_TITLE = /^.{1,200} vs .{1,200} on \d{1,2} \w+, \d{4}$/;
 
 /** Finds the lines that hold only a page number. */
@@ -17,7 +18,8 @@ function findBarePageNumbers(lines: Line[]): Line[] {
   let offset = 0;
   for (const [index, line] of lines.entries()) {
     offset += line.text.length;
-    if (!/^\d{1,4}$/.test(line.text)) {
+    // A number that punctuation follows is the text of a hyperlink, such as the 32 of `Articles 21 and 32.`
+    if (!/^\d{1,4}$/.test(line.text) || /^[,.;)](?!\.)/.test(lines[index + 1]?.text ?? '')) {
       continue;
     }
     const number = Number(line.text);
@@ -52,7 +54,7 @@ function findRunningHeaders(lines: Line[], pageNumbers: Set<Line>): Line[] {
   const neighborsByPage = lines.flatMap((line, index) =>
     pageNumbers.has(line) ? [lines.slice(Math.max(0, index - 2), index + 3)] : [],
   );
-  return neighborsByPage.flatMap((neighbors, pageIndex) => {
+  const repeatedLines = neighborsByPage.flatMap((neighbors, pageIndex) => {
     const pages = neighborsByPage.slice(pageIndex, pageIndex + MIN_HEADER_REPETITION_COUNT);
     return neighbors
       .filter(({ text }) => /\p{Lu}/u.test(text))
@@ -60,6 +62,13 @@ function findRunningHeaders(lines: Line[], pageNumbers: Set<Line>): Line[] {
       .filter((repetitions) => new Set(repetitions).size === MIN_HEADER_REPETITION_COUNT)
       .flat();
   });
+  // A line that is as common elsewhere is beside the page numbers by chance.
+  const neighborLines = new Set(neighborsByPage.flat());
+  const headerTexts = [...new Set(repeatedLines.map(({ text }) => text))].filter((text) => {
+    const occurrences = lines.filter((line) => line.text === text);
+    return occurrences.filter((line) => neighborLines.has(line)).length >= occurrences.length * MIN_HEADER_SHARE;
+  });
+  return repeatedLines.filter(({ text }) => headerTexts.includes(text));
 }
 
 /** Removes page numbers, headers and footers. A header at the very top stays, because it can name the case. */

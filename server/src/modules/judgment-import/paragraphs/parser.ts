@@ -14,7 +14,7 @@ import type { ParsedParagraph } from './types.js';
 const ELEMENT_BOUNDARY = new RegExp(
   ` (?:${[
     '(?<=^(?:J U D G M E N T|JUDGMENT|O R D E R) )(?=.{1,60}\\bC?J\\b)',
-    '(?<=^The Judge?ment of the Court w.. delivered by )',
+    '(?<=^The (?:following )?Judge?ments? (?:of the Court )?w\\w{2,3} delivered (?:by )?)(?=[A-Z]{3})',
     '(?<=[\\w)]\\.? )(?=[.…]{5,100} ?(?:CJI|J)\\b)',
     '(?<=^[.…]{5,100} ?J\\.? \\([^()]{3,50}\\) )',
   ].join('|')})`,

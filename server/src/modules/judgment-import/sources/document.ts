@@ -12,7 +12,7 @@ export interface SourceDocument {
   metadata?: JudgmentMetadata;
 }
 
-/** Throws for bytes that are not UTF-8, and drops a byte order mark. */
-export function decodeText(bytes: Uint8Array): string {
-  return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+/** Throws for bytes that are invalid in `encoding`, and drops a byte order mark. */
+export function decodeText(bytes: Uint8Array, encoding = 'utf-8'): string {
+  return new TextDecoder(encoding, { fatal: true }).decode(bytes);
 }

@@ -7,6 +7,7 @@ import type { TextRun } from './printed-lines.js';
 const OMITTED_ELEMENT = /^(?:head|title|script|style|noscript|template|nav|button|select|svg)$/;
 const BLOCK_ELEMENT =
   /^(?:p|div|h[1-6]|br|hr|pre|tr|table|ol|ul|d[ltd]|section|article|main|header|footer|aside|center|address)$/;
+const CHARSET_DECLARATION = /<meta[^>]+charset=["']?([\w-]+)/i;
 const ROMAN_UNITS = ['', 'i', 'ii', 'iii', 'iv', 'v', 'vi', 'vii', 'viii', 'ix'];
 const DEFAULT_FONT_SIZE = 12;
 
@@ -72,7 +73,8 @@ function convertToTextRun(element: MarkupElement): TextRun {
 }
 
 export function readHtml(bytes: Uint8Array): SourceDocument {
-  const { children } = parseDocument(decodeText(bytes));
+  const declaredEncoding = CHARSET_DECLARATION.exec(decodeText(bytes.subarray(0, 2048), 'latin1'))?.[1];
+  const { children } = parseDocument(decodeText(bytes, declaredEncoding));
   const paragraphs = DomUtils.getElementsByTagName('p', children);
   // A PDF converter writes one container for each page and one positioned element for each printed line.
   if (paragraphs.length > 0 && paragraphs.every(isPositionedLine)) {

@@ -1,4 +1,5 @@
 import { FOOTNOTES_HEADING } from '../paragraphs/footnotes.js';
+import { isProse } from '../paragraphs/lines.js';
 import type { SourceDocument } from './document.js';
 import { buildPrintedLines, findMode, type TextRun } from './printed-lines.js';
 
@@ -14,9 +15,25 @@ const MIN_PARAGRAPH_GAP_RATIO = 1.25;
 const MAX_FOOTNOTE_SIZE_RATIO = 0.9;
 const PAGE_NUMBER = /^(?:page ?)?[-:[ ]*\d{1,4}[-:\] ]*(?:(?:of|\/) ?\d+)?$/i;
 
+function getMinHeaderCount(pages: Page[]): number {
+  return Math.max(2, pages.length * MIN_HEADER_PAGE_SHARE);
+}
+
 function getTemplate({ text }: TextRun): string {
   // The number of a paragraph or a footnote is not masked: `7. Dismissed.` differs from `9. Dismissed.`
   return /^\d+[.)] |^\d+ ?(?:ibid|supra|id\b)/i.test(text) ? text : text.replaceAll(' ', '').replace(/\d+/g, '#');
+}
+
+/** Finds the top lines, such as `64 LAW REPORTS`, that start or end with a number that counts the pages. */
+function findNumberedHeaders(pages: Page[]): TextRun[] {
+  const candidates = pages.flatMap(([line], pageIndex) => {
+    const number =
+      line && !isProse(line.text) ? /^\d{1,4}(?= \p{Lu}{2})|(?<= )\d{1,4}$/u.exec(line.text)?.[0] : undefined;
+    return line && number ? [{ line, firstPageNumber: Number(number) - pageIndex }] : [];
+  });
+  const usualNumber = findMode(candidates.map(({ firstPageNumber }) => firstPageNumber));
+  const headers = candidates.filter(({ firstPageNumber }) => firstPageNumber === usualNumber).map(({ line }) => line);
+  return headers.length >= getMinHeaderCount(pages) ? headers : [];
 }
 
 /** Finds page numbers, and the lines that repeat at one height near the edge of many pages. */
@@ -27,13 +44,12 @@ function findHeadersAndFooters(pages: Page[]): Set<TextRun> {
       linesByTemplate.set(getTemplate(line), [...(linesByTemplate.get(getTemplate(line)) ?? []), line]);
     }
   }
-  const minCount = Math.max(2, pages.length * MIN_HEADER_PAGE_SHARE);
   const isArtifact = (line: TextRun): boolean => {
     const repetitions = linesByTemplate.get(getTemplate(line)) ?? [];
     const alignedCount = repetitions.filter(
       ({ baseline }) => Math.abs(baseline - line.baseline) <= MAX_HEADER_OFFSET,
     ).length;
-    return alignedCount >= minCount;
+    return alignedCount >= getMinHeaderCount(pages);
   };
   const takeArtifacts = (lines: TextRun[]): TextRun[] => {
     const count = lines.findIndex((line, index) => !isArtifact(line) && !(index === 0 && PAGE_NUMBER.test(line.text)));
@@ -79,7 +95,7 @@ function formatPages(pages: Page[]): string[] {
 /** Converts positioned text into plain text without headers and footers, with the footnotes at its end. */
 export function convertPagesToDocument(runsByPage: TextRun[][]): SourceDocument {
   const printedPages = runsByPage.map(buildPrintedLines);
-  const artifacts = findHeadersAndFooters(printedPages);
+  const artifacts = new Set([...findHeadersAndFooters(printedPages), ...findNumberedHeaders(printedPages)]);
   const pages = printedPages.map((page) => page.filter((line) => !artifacts.has(line)));
   const bodyFontSize = findMode(pages.flat().map(({ fontSize }) => Math.round(fontSize)));
   const footnoteLines = pages.flatMap((page, index) =>
