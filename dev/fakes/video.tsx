@@ -4,7 +4,7 @@ import { useEffect, useRef, type FC } from 'react';
 import type { VideoPlayerProps, VideoServices } from '../../src/services/video';
 import { FILL_STYLE, saveCanvasAsJpeg } from './canvas';
 
-/** A `<video>` cannot send headers, so this downloads the whole file first. An empty URL raises its error event. */
+/** A `<video>` cannot send headers, so this downloads the whole file first. A failure gives an unplayable URL. */
 function fetchObjectUrl({ uri, headers }: VideoPlayerProps['source']): Promise<string> {
   return axios.get<Blob>(uri, { headers, responseType: 'blob' }).then(
     ({ data }) => URL.createObjectURL(data),
@@ -12,7 +12,16 @@ function fetchObjectUrl({ uri, headers }: VideoPlayerProps['source']): Promise<s
   );
 }
 
-const Player: FC<VideoPlayerProps> = ({ source, isPlaying, isLooping, isMuted, onStatusChange, onProgress, onEnd }) => {
+const Player: FC<VideoPlayerProps> = ({
+  source,
+  isPlaying,
+  contentFit = 'contain',
+  isLooping,
+  isMuted,
+  onStatusChange,
+  onProgress,
+  onEnd,
+}) => {
   const videoRef = useRef<HTMLVideoElement>(null);
   const { data: objectUrl } = useQuery({
     queryKey: ['fake-video', source],
@@ -40,7 +49,7 @@ const Player: FC<VideoPlayerProps> = ({ source, isPlaying, isLooping, isMuted, o
       onError={() => onStatusChange?.('failed')}
       onTimeUpdate={({ currentTarget }) => onProgress?.(currentTarget.currentTime / currentTarget.duration || 0)}
       onEnded={onEnd}
-      style={{ ...FILL_STYLE, objectFit: 'contain' }}
+      style={{ ...FILL_STYLE, objectFit: contentFit }}
     />
   );
 };

@@ -14,6 +14,7 @@ export type MediaStatus = 'loading' | 'ready' | 'failed';
 export interface VideoPlayerProps {
   source: { uri: string; headers?: Record<string, string> };
   isPlaying: boolean;
+  contentFit?: 'contain' | 'cover';
   isLooping?: boolean;
   isMuted?: boolean;
   onStatusChange?(status: MediaStatus): void;
@@ -45,6 +46,7 @@ function applyPlaybackState(player: NativePlayer, isPlaying: boolean, isMuted: b
 const Player: FC<VideoPlayerProps> = ({
   source: { uri, headers },
   isPlaying,
+  contentFit = 'contain',
   isLooping = false,
   isMuted = false,
   onStatusChange,
@@ -65,7 +67,7 @@ const Player: FC<VideoPlayerProps> = ({
     <VideoView
       player={player}
       nativeControls={false}
-      contentFit="contain"
+      contentFit={contentFit}
       // Android draws the default surface outside the view hierarchy, where it ignores clipping and covers the poster.
       surfaceType="textureView"
       allowsVideoFrameAnalysis={false}

@@ -2,6 +2,7 @@ import { useEffect, type FC } from 'react';
 import { openConfirmationSheet } from '../../components/ActionSheet';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
+import { Column } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { LimitNotice, openLimitNotice } from '../../components/plan/LimitNotice';
 import { FormScreen } from '../../components/Screen';
@@ -85,7 +86,7 @@ export const ComposerScreen: FC<ScreenProps<'Composer'>> = ({ navigation, route 
         />
       }
       footer={
-        <>
+        <Column gap="md">
           {publication && draft.files.length > 0 && <PublicationProgress publication={publication} />}
           <Button
             label={SUBMIT_LABELS[kind]}
@@ -93,7 +94,7 @@ export const ComposerScreen: FC<ScreenProps<'Composer'>> = ({ navigation, route 
             isLoading={publication !== undefined}
             onPress={submitDraft}
           />
-        </>
+        </Column>
       }
     >
       {isAtLimit && <LimitNotice kind="posts" />}

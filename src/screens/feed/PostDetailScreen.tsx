@@ -14,6 +14,7 @@ import { useCommentsQuery } from '../../queries/comments';
 import { usePostQuery } from '../../queries/posts';
 import type { PostComment } from '../../services/api';
 import type { ScreenProps } from '../../types/navigation/root';
+import { joinDetails } from '../../utils/format';
 import { CommentCard } from './comments/CommentCard';
 import { CommentInput } from './comments/CommentInput';
 import { PostsSkeleton } from './PostsSkeleton';
@@ -44,7 +45,7 @@ export const PostDetailScreen: FC<ScreenProps<'PostDetail'>> = ({ route }) => {
                 <>
                   <PostCard post={post} isDetail />
                   <AppText variant="overline" color="textSecondary" role="heading" style={styles.commentsHeading}>
-                    Comments
+                    {joinDetails('Comments', post.commentCount > 1 && 'Newest first')}
                   </AppText>
                 </>
               }

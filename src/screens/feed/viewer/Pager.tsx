@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
+import { FlatList, StyleSheet, View, type FlatListProps, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 interface PagerProps<Item> extends Pick<FlatListProps<Item>, 'keyExtractor' | 'onEndReached'> {
@@ -20,9 +20,17 @@ export function Pager<Item>({
   onPageChange,
   ...listProps
 }: PagerProps<Item>): ReactElement {
-  const { width, height } = useSafeAreaFrame();
+  const [{ width, height }, setPageSize] = useState(useSafeAreaFrame());
   const [initialIndex] = useState(pageIndex);
   const pageLength = isHorizontal ? width : height;
+
+  function updatePageSize({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A screen that another screen covers may report a size of zero, which would reset the scroll position.
+    if (layout.height > 0) {
+      setPageSize(layout);
+    }
+  }
+
   return (
     <FlatList
       data={items}
@@ -36,6 +44,7 @@ export function Pager<Item>({
         const nearestIndex = Math.round((isHorizontal ? contentOffset.x : contentOffset.y) / pageLength);
         onPageChange(Math.max(0, Math.min(nearestIndex, items.length - 1)));
       }}
+      onLayout={updatePageSize}
       scrollEventThrottle={16}
       initialScrollIndex={initialIndex}
       initialNumToRender={2}

@@ -11,7 +11,7 @@ import { usePostMenu } from '../../../components/posts/usePostMenu';
 import { Touchable } from '../../../components/Touchable';
 import { UploadImage } from '../../../components/UploadImage';
 import { SPACING } from '../../../constants';
-import type { Post } from '../../../services/api';
+import type { Attachment, Post } from '../../../services/api';
 import { formatAge, joinDetails } from '../../../utils/format';
 import { MediaLoader } from './MediaLoader';
 import { ProgressSegments } from './ProgressSegments';
@@ -19,10 +19,19 @@ import { UploadVideo } from './UploadVideo';
 import { useIsPlaybackAllowed } from './useIsPlaybackAllowed';
 import { ViewerFooter } from './ViewerLayout';
 
+const MAX_FULL_SCREEN_ASPECT_RATIO = 0.6;
+
+/** A tall portrait video fills the screen. Filling it with any other would crop too much. */
+function getContentFit(frame: Attachment | undefined): 'cover' | 'contain' {
+  return frame?.width && frame.height && frame.width / frame.height <= MAX_FULL_SCREEN_ASPECT_RATIO
+    ? 'cover'
+    : 'contain';
+}
+
 const ReelDetails: FC<{ reel: Post }> = ({ reel }) => {
   const openMenu = usePostMenu(reel);
   return (
-    <Row gap="md" align="flex-end">
+    <Row gap="md" align="flex-end" style={styles.details}>
       <Column gap="sm" isFlexible style={styles.caption}>
         <MemberRow
           member={reel.author}
@@ -49,13 +58,14 @@ interface ReelPageProps {
 /** Only the visible reel plays and has controls. The next reel loads paused, and the others show their poster. */
 export const ReelPage = memo<ReelPageProps>(function ReelPage({ reel, pageOffset, isMuted }) {
   const [video, poster] = reel.media;
+  const contentFit = getContentFit(poster ?? video);
   const isVisible = pageOffset === 0;
   const isPlaybackAllowed = useIsPlaybackAllowed();
   const [isPaused, setIsPaused] = useState(false);
   const progress = useSharedValue(0);
 
   if (!video || pageOffset < 0 || pageOffset > 1) {
-    return poster && <UploadImage uploadId={poster.uploadId} contentFit="contain" style={StyleSheet.absoluteFill} />;
+    return poster && <UploadImage uploadId={poster.uploadId} contentFit={contentFit} style={StyleSheet.absoluteFill} />;
   }
   return (
     <>
@@ -67,6 +77,7 @@ export const ReelPage = memo<ReelPageProps>(function ReelPage({ reel, pageOffset
               posterUploadId={poster?.uploadId}
               isPlaying={isVisible && isPlaybackAllowed && !isPaused}
               isMuted={isMuted}
+              contentFit={contentFit}
               isLooping
               progress={progress}
               onStatusChange={setStatus}
@@ -95,5 +106,6 @@ export const ReelPage = memo<ReelPageProps>(function ReelPage({ reel, pageOffset
 
 const styles = StyleSheet.create({
   playbackToggle: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  details: { pointerEvents: 'box-none' },
   caption: { paddingBottom: SPACING.sm },
 });

@@ -13,7 +13,13 @@ interface UploadVideoProps extends Omit<VideoPlayerProps, 'source' | 'onProgress
   progress: SharedValue<number>;
 }
 
-export const UploadVideo: FC<UploadVideoProps> = ({ uploadId, posterUploadId, progress, ...playerProps }) => {
+export const UploadVideo: FC<UploadVideoProps> = ({
+  uploadId,
+  posterUploadId,
+  progress,
+  contentFit = 'contain',
+  ...playerProps
+}) => {
   const { video } = getAppServices();
   const source = useUploadSource(uploadId);
 
@@ -29,12 +35,12 @@ export const UploadVideo: FC<UploadVideoProps> = ({ uploadId, posterUploadId, pr
       {posterUploadId !== undefined && (
         <UploadImage
           uploadId={posterUploadId}
-          contentFit="contain"
+          contentFit={contentFit}
           cachePolicy="memory"
           style={StyleSheet.absoluteFill}
         />
       )}
-      <video.Player source={source} onProgress={updateProgress} {...playerProps} />
+      <video.Player source={source} contentFit={contentFit} onProgress={updateProgress} {...playerProps} />
     </>
   );
 };

@@ -44,7 +44,7 @@ export const ViewerHeader: FC<PropsWithChildren<{ above?: ReactNode }>> = ({ abo
 
 export const ViewerFooter: FC<PropsWithChildren> = ({ children }) => (
   <View style={[styles.overlay, styles.footer, { paddingBottom: useBottomInset() + SPACING.sm }]}>
-    <LinearGradient colors={[transparent, scrim, scrim]} locations={[0, 0.35, 1]} style={styles.scrim} />
+    <LinearGradient colors={[transparent, scrim, scrim]} locations={[0, 0.55, 1]} style={styles.scrim} />
     {children}
   </View>
 );
