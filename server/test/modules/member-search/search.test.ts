@@ -101,7 +101,7 @@ it.each([{ deletedAt: new Date(0) }, { suspendedAt: new Date(0) }, { onboardedAt
 
 it('finds a connection and a whole word among more prefix matches than one rank holds', async () => {
   const now = testApp.clock.getNow();
-  const namesake = { name: 'Rajesh Iyer', termsAcceptedAt: now, onboardedAt: now, createdAt: now };
+  const namesake = { name: 'Rajesh Iyer', passwordHash: '', termsAcceptedAt: now, onboardedAt: now, createdAt: now };
   await testApp.db
     .insert(users)
     .values(Array.from({ length: 400 }, (_, index) => ({ ...namesake, email: `rajesh${index}@pilcrow.example` })));
