@@ -4,6 +4,9 @@ const MAX_FILE_NAME_BYTES = 255;
 /** Fits `MAX_FILE_NAME_BYTES` at four bytes a character, with room for an extension. */
 const TRUNCATED_NAME_LENGTH = 60;
 
+/** The server's limit for the name of a file or folder. */
+export const MAX_NAME_LENGTH = 255;
+
 export type FileKind = 'pdf' | 'image' | 'video' | 'audio' | 'other';
 
 export function getFileKind(mimeType: string): FileKind {

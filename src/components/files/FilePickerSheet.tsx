@@ -5,7 +5,7 @@ import { uploadFile } from '../../queries/uploads';
 import type { Attachment, FolderSummary, StorageEntry } from '../../services/api';
 import { closeSheetThen, openSheet } from '../../stores/sheetStore';
 import type { LocalFile } from '../../types/files';
-import { matchesMimeType } from '../../utils/files';
+import { matchesMimeType, MAX_NAME_LENGTH } from '../../utils/files';
 import { SheetLayout } from '../BottomSheet';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
@@ -16,7 +16,7 @@ import { Breadcrumbs } from './Breadcrumbs';
 import { pickDocuments, pickPhotos } from './pickers';
 import { getFolderPath, StorageEntryRow } from './StorageEntryRow';
 import { TransferSheet } from './TransferSheet';
-import { MAX_NAME_LENGTH, useStorageSearch } from './useStorageSearch';
+import { useStorageSearch } from './useStorageSearch';
 
 interface FilePickerOptions {
   title: string;

@@ -1,9 +1,12 @@
+import { showErrorToast } from '../../queries/queryClient';
 import { getAppServices } from '../../services/appServices';
 import { downloadUpload } from '../../services/transfers';
+import { registerAccountData } from '../../stores/accountData';
 import { openSheet } from '../../stores/sheetStore';
-import { showErrorToast } from '../../queries/queryClient';
 import type { RemoteFile } from '../../types/files';
 import { TransferSheet } from './TransferSheet';
+
+registerAccountData({ eraseData: () => getAppServices().fileTransfer.deleteFetchedFiles() });
 
 /** Downloads `file`, then opens the phone's share sheet. */
 export function shareFile(file: RemoteFile & { sizeBytes: number }): void {

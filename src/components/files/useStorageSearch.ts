@@ -4,8 +4,6 @@ import type { StorageFilter } from '../../queries/storage';
 
 const SEARCH_DEBOUNCE_MS = 200;
 
-export const MAX_NAME_LENGTH = 255;
-
 interface StorageSearch {
   text: string;
   setText(text: string): void;
