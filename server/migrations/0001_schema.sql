@@ -188,11 +188,6 @@ CREATE TABLE "search_party_spellings" (
 	CONSTRAINT "search_party_spellings_deletion_variant_word_pk" PRIMARY KEY("deletion_variant","word")
 );
 --> statement-breakpoint
-CREATE TABLE "search_party_words" (
-	"word" text PRIMARY KEY NOT NULL,
-	"deletion_variants" text[] NOT NULL
-);
---> statement-breakpoint
 CREATE TABLE "search_passages" (
 	"document_id" integer NOT NULL,
 	"passage_index" integer NOT NULL,
@@ -752,7 +747,6 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "token_pairs_session_id_index" ON "token_pairs" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "bookmarks_user_id_created_at_paragraph_id_index" ON "bookmarks" USING btree ("user_id","created_at","paragraph_id");--> statement-breakpoint
 CREATE INDEX "outgoing_citations_citing_judgment_id_index" ON "outgoing_citations" USING btree ("citing_judgment_id");--> statement-breakpoint
-CREATE INDEX "orphaned_blobs_deletable_at_index" ON "orphaned_blobs" USING btree ("deletable_at");--> statement-breakpoint
 CREATE INDEX "uploads_owner_id_index" ON "uploads" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "firm_follows_firm_id_created_at_follower_id_index" ON "firm_follows" USING btree ("firm_id","created_at","follower_id");--> statement-breakpoint
 CREATE INDEX "firm_members_user_id_created_at_firm_id_index" ON "firm_members" USING btree ("user_id","created_at","firm_id");--> statement-breakpoint
@@ -773,8 +767,6 @@ CREATE INDEX "jobs_practice_areas_index" ON "jobs" USING gin ("practice_areas");
 CREATE INDEX "jobs_location_trigram_index" ON "jobs" USING gin (location gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "judgment_citation_keys_judgment_id_index" ON "judgment_citation_keys" USING btree ("judgment_id");--> statement-breakpoint
 CREATE INDEX "search_documents_party_words_index" ON "search_documents" USING gin ("party_words") WITH (fastupdate=false);--> statement-breakpoint
-CREATE INDEX "search_party_words_deletion_variants_index" ON "search_party_words" USING gin ("deletion_variants") WITH (fastupdate=false);--> statement-breakpoint
-CREATE INDEX "search_party_words_word_index" ON "search_party_words" USING gin ("word" gin_trgm_ops) WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "search_passages_paragraph_id_index" ON "search_passages" USING btree ("paragraph_id");--> statement-breakpoint
 CREATE INDEX "search_postings_covering_index" ON "search_postings" USING btree ("term_id","document_id","weight");--> statement-breakpoint
 CREATE INDEX "judgments_decided_on_id_index" ON "judgments" USING btree ("decided_on","id");--> statement-breakpoint

@@ -18,7 +18,8 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: {},
-  AndroidNotificationVisibility: {},
+  clearLastNotificationResponse: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
   dismissAllNotificationsAsync: jest.fn(),
   getPermissionsAsync: jest.fn(async () => ({ status: 'denied', granted: false, canAskAgain: false })),

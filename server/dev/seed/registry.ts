@@ -9,11 +9,13 @@ import { seedPosts } from './posts.js';
 import { seedQuestions } from './questions.js';
 import { seedReports } from './reports.js';
 import { seedStorage } from './storage.js';
+import { seedSummaries } from './summaries.js';
 
 /** In dependency order. */
 export const seeders: ((context: Context) => Promise<void>)[] = [
   seedMembers,
   seedJudgments,
+  seedSummaries,
   seedStorage,
   seedFirms,
   seedJobs,

@@ -1,6 +1,7 @@
 import type { Command } from 'commander';
 import { applyMigrationsCommand } from './apply-migrations.js';
 import { exportJudgmentsCommand } from './export-judgments.js';
+import { generateSummariesCommand } from './generate-summaries.js';
 import { grantStaffCommand } from './grant-staff.js';
 import { importJudgmentsCommand } from './import-judgments.js';
 import { setPlanCommand } from './set-plan.js';
@@ -9,6 +10,7 @@ import { setJudgmentFlagsCommand, withdrawJudgmentCommand, restoreJudgmentComman
 export const commands: Command[] = [
   applyMigrationsCommand,
   exportJudgmentsCommand,
+  generateSummariesCommand,
   grantStaffCommand,
   importJudgmentsCommand,
   setPlanCommand,
