@@ -63,10 +63,13 @@ async function saveDownload(userId: string, judgment: Judgment): Promise<void> {
 
 /** Brings the download of `judgment`, if there is one, up to date. A locked download keeps its file. */
 export async function refreshDownload(userId: string, judgment: Judgment): Promise<void> {
-  if (!getDownload(judgment.id)) {
+  const download = getDownload(judgment.id);
+  if (!download) {
     return;
   }
-  updateDownload(userId, judgment.id, { isFree: judgment.isFree });
+  if (download.isFree !== judgment.isFree) {
+    updateDownload(userId, judgment.id, { isFree: judgment.isFree });
+  }
   if (judgment.isLocked) {
     return;
   }

@@ -12,7 +12,7 @@ const BOOKMARKS = [
     note: 'Answers the “no prejudice” point. Use in the rejoinder.',
   },
   { mailbox: 'rohan', citation: '2023 SMPL 41', label: '27', note: 'Reasons cannot be supplied by affidavit.' },
-  { mailbox: 'rohan', citation: '2019 SMPL 118', label: '6', note: 'For the associates’ note on natural justice.' },
+  { mailbox: 'rohan', citation: '2019 SMPL 118', label: '7', note: 'For the associates’ note on natural justice.' },
 ];
 
 export async function seedBookmarks(context: Context): Promise<void> {

@@ -47,6 +47,7 @@ export const GoToSheet: FC<GoToSheetProps> = ({ paragraphs, opinions, bookmarks,
       header={
         <TextField
           label="Paragraph number"
+          placeholder="For example, 12"
           keyboardType="numbers-and-punctuation"
           returnKeyType="go"
           autoCorrect={false}

@@ -1,6 +1,7 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useMemo, type FC, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
 import { Column } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
 import { SPACING } from '../../../constants';
@@ -34,8 +35,8 @@ export const ParagraphList: FC<ParagraphListProps> = ({
   find,
   ref,
 }) => {
-  const paddingBottom = useBottomInset() + SPACING.section;
-  const { selectedIndex, selectParagraph } = useParagraphSheet(judgment, paragraphs, opinions);
+  const paddingBottom = useBottomInset();
+  const selectParagraph = useParagraphSheet(judgment, paragraphs, opinions, scroll.setHighlightedIndex);
   const hasGeneratedLabels = useMemo(() => paragraphs.some(({ isLabelGenerated }) => isLabelGenerated), [paragraphs]);
   const headnoteIndex = useMemo(() => paragraphs.findIndex(({ kind }) => kind === 'headnote'), [paragraphs]);
   const activeMatch = find.matches[find.activeIndex];
@@ -54,7 +55,7 @@ export const ParagraphList: FC<ParagraphListProps> = ({
         <ParagraphRow
           paragraph={paragraph}
           index={index}
-          isHighlighted={index === (selectedIndex ?? scroll.openedIndex)}
+          isHighlighted={index === scroll.highlightedIndex}
           bookmarkNote={judgment.bookmarks.find(({ paragraphId }) => paragraphId === paragraph.id)?.note}
           findPattern={find.pattern}
           activeMatchStart={activeMatch?.paragraphIndex === index ? activeMatch.start : undefined}
@@ -82,6 +83,11 @@ export const ParagraphList: FC<ParagraphListProps> = ({
             </Column>
           </Column>
         }
+        ListFooterComponent={
+          <AppText variant="overline" color="textSecondary" isCentered style={styles.footer}>
+            End of judgment
+          </AppText>
+        }
         contentContainerStyle={{ paddingBottom }}
         onLoad={scroll.handleLoad}
         onScroll={scroll.handleScroll}
@@ -97,4 +103,5 @@ export const ParagraphList: FC<ParagraphListProps> = ({
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
+  footer: { paddingVertical: SPACING.xxxl },
 });

@@ -1,11 +1,10 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback } from 'react';
 import { openActionSheet } from '../../../components/ActionSheet';
 import { openShareToChat } from '../../../components/ShareToChatSheet';
 import { usePushScreen } from '../../../hooks/useAppNavigation';
 import type { Judgment, Paragraph, Quote } from '../../../services/api';
 import { playLightHaptic } from '../../../services/haptics';
 import { recordSelectedParagraph } from '../../../stores/libraryStore';
-import { useSheetStore } from '../../../stores/sheetStore';
 import { formatParagraphCitation } from '../../../utils/citations';
 import { joinDetails } from '../../../utils/format';
 import { findOpinion, type Opinion } from '../../../utils/judgmentOutline';
@@ -83,42 +82,24 @@ function buildQuote(judgment: Judgment, paragraph: Paragraph, opinion: Opinion |
   };
 }
 
-interface ParagraphSelection {
-  /** Set while the paragraph's sheet is open. */
-  selectedIndex: number | undefined;
-  selectParagraph(index: number): void;
-}
-
+/** Returns a function that opens the sheet of the paragraph at `index`. */
 export function useParagraphSheet(
   judgment: Judgment,
   paragraphs: Paragraph[],
   opinions: Opinion[],
-): ParagraphSelection {
+  onOpen: (index: number) => void,
+): (index: number) => void {
   const pushScreen = usePushScreen();
-  const [selectedIndex, setSelectedIndex] = useState<number>();
-
-  useEffect(
-    () =>
-      useSheetStore.subscribe(({ isOpen }) => {
-        if (!isOpen) {
-          setSelectedIndex(undefined);
-        }
-      }),
-    [],
-  );
-
-  const selectParagraph = useCallback(
+  return useCallback(
     (index: number) => {
       const paragraph = paragraphs[index];
       if (paragraph) {
         playLightHaptic();
         recordSelectedParagraph(paragraph.id);
-        setSelectedIndex(index);
+        onOpen(index);
         openParagraphSheet(judgment, buildQuote(judgment, paragraph, findOpinion(opinions, index)), pushScreen);
       }
     },
-    [judgment, paragraphs, opinions, pushScreen],
+    [judgment, paragraphs, opinions, onOpen, pushScreen],
   );
-
-  return { selectedIndex, selectParagraph };
 }

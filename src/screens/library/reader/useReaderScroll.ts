@@ -14,10 +14,11 @@ const SAVE_INTERVAL_MS = 500;
 export interface ReaderScroll {
   /** The paragraph on the reading line. Absent while the title or the summary is there. */
   currentIndex: number | undefined;
-  /** The paragraph that the member last went to. */
-  openedIndex: number | undefined;
+  /** The paragraph that the member last went to or selected. */
+  highlightedIndex: number | undefined;
   /** From 0 to 1. */
   progress: SharedValue<number>;
+  setHighlightedIndex(index: number): void;
   openParagraph(index: number): void;
   /** Shows the point at `fraction` of the paragraph's height, since a paragraph can be taller than the screen. */
   revealText(index: number, fraction: number): void;
@@ -49,7 +50,7 @@ export function useReaderScroll(
   const hasLoaded = useRef(false);
   const progress = useSharedValue(0);
   const [currentIndex, setCurrentIndex] = useState<number>();
-  const [openedIndex, setOpenedIndex] = useState<number>();
+  const [highlightedIndex, setHighlightedIndex] = useState<number>();
   const savePosition = useThrottledCallback(saveReadingPosition, SAVE_INTERVAL_MS);
   useEffect(() => () => savePosition.flush(), [savePosition]);
 
@@ -58,7 +59,7 @@ export function useReaderScroll(
   }
 
   function openParagraph(index: number): void {
-    setOpenedIndex(index);
+    setHighlightedIndex(index);
     scrollToParagraph(index);
   }
 
@@ -108,5 +109,15 @@ export function useReaderScroll(
     }
   }
 
-  return { currentIndex, openedIndex, progress, openParagraph, revealText, scrollToTop, handleLoad, handleScroll };
+  return {
+    currentIndex,
+    highlightedIndex,
+    progress,
+    setHighlightedIndex,
+    openParagraph,
+    revealText,
+    scrollToTop,
+    handleLoad,
+    handleScroll,
+  };
 }

@@ -55,7 +55,7 @@ export const ResultsHeading: FC<ResultsHeadingProps> = ({ searchQuery, hasQuery,
           </AppText>
         )}
       </Column>
-      {hasFilters && <SectionAction label="Clear" accessibilityLabel="Clear filters" onPress={clearFilters} />}
+      {hasFilters && <SectionAction label="Clear filters" onPress={clearFilters} />}
       <SectionAction
         label={SORT_LABELS[sort]}
         accessibilityLabel={`Sort: ${SORT_LABELS[sort]}`}

@@ -5,7 +5,7 @@ import { SPACING } from '../../../constants';
 
 interface SectionActionProps {
   label: string;
-  accessibilityLabel: string;
+  accessibilityLabel?: string;
   onPress(): void;
 }
 
