@@ -41,12 +41,15 @@ h1 {
   font-weight: 800;
   letter-spacing: -0.02em;
 }
+
 strong {
   font-weight: 600;
 }
+
 main.column {
   margin-top: -56px;
 }
+
 footer {
   text-align: center;
 }
@@ -57,6 +60,7 @@ footer {
   justify-content: space-between;
   gap: 12px;
 }
+
 .row > :last-child {
   flex-shrink: 0;
 }
@@ -80,25 +84,30 @@ table {
   border-collapse: collapse;
   font-size: 0.875rem;
 }
+
 th,
 td {
   padding: 10px 0;
   font-weight: 400;
   text-align: left;
 }
+
 thead th {
   padding-top: 0;
   color: var(--text-secondary);
   font-weight: 600;
 }
+
 tbody tr {
   border-top: 1px solid var(--border);
 }
+
 tr > :not(:first-child) {
   padding-left: 12px;
   text-align: right;
   white-space: nowrap;
 }
+
 tr > :last-child {
   color: var(--on-accent-container);
   font-weight: 700;

@@ -1,4 +1,6 @@
 /* The app's design tokens and controls, shared by the web pages and the PDF viewer. */
+@import 'inter/index.css';
+
 :root {
   color-scheme: light dark;
   --primary: #0b4d64;
@@ -56,10 +58,12 @@ h2,
 p {
   margin: 0;
 }
+
 h2 {
   font-size: 1.125rem;
   letter-spacing: -0.01em;
 }
+
 a {
   color: var(--primary);
 }
@@ -110,10 +114,18 @@ label input {
 .button:active {
   opacity: 0.65;
 }
+
 .button.accent {
   background: var(--accent);
   color: var(--on-accent);
 }
+
+.button.destructive {
+  border: 1px solid var(--error);
+  background: none;
+  color: var(--error);
+}
+
 .button.outline {
   border: 1px solid var(--primary);
   background: none;
@@ -123,6 +135,7 @@ label input {
 .secondary {
   color: var(--text-secondary);
 }
+
 .caption {
   color: var(--text-secondary);
   font-size: 0.8125rem;
@@ -156,9 +169,11 @@ progress {
 progress::-webkit-progress-bar {
   background: var(--border);
 }
+
 progress::-webkit-progress-value {
   background: var(--primary);
 }
+
 progress::-moz-progress-bar {
   background: var(--primary);
 }

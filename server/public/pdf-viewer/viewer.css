@@ -3,6 +3,7 @@
   inset: 0;
   overflow: auto;
 }
+
 .pdfViewer .page {
   box-shadow: 0 1px 4px rgb(15 23 42 / 25%);
 }
@@ -26,6 +27,7 @@
   right: 24px;
   left: 24px;
 }
+
 #loading {
   top: 40%;
   right: 25%;

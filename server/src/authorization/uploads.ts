@@ -6,6 +6,7 @@ import { buildCvUploadCondition } from './jobs.js';
 import { buildMessageUploadCondition } from './messages.js';
 import { buildPostUploadCondition } from './posts.js';
 import { buildCertificateUploadCondition, buildPhotoUploadCondition } from './profiles.js';
+import { buildReportedUploadCondition } from './reports.js';
 
 /** An upload is readable by its owner and by whoever may see a row that references it. */
 export function buildUploadVisibilityCondition(viewerId: SqlValue<string>, now: SqlValue<Date>): SQL<boolean> {
@@ -17,5 +18,6 @@ export function buildUploadVisibilityCondition(viewerId: SqlValue<string>, now: 
     or ${buildMessageUploadCondition(viewerId, uploads.id)}
     or ${buildCvUploadCondition(viewerId, uploads.id)}
     or ${buildCertificateUploadCondition(viewerId, uploads.id)}
+    or ${buildReportedUploadCondition(viewerId, uploads.id)}
   )`;
 }

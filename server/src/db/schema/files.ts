@@ -51,8 +51,7 @@ export const uploadRenames = pgTable(
  * The key of every blob that may exist without an `uploads` row. A key is added before its blob is
  * written and removed with the insert of its upload; a trigger adds it again when the upload is deleted.
  */
-export const orphanedBlobs = pgTable(
-  'orphaned_blobs',
-  { key: uuid().primaryKey(), deletableAt: defineTimestamp().notNull() },
-  (table) => [index().on(table.deletableAt)],
-);
+export const orphanedBlobs = pgTable('orphaned_blobs', {
+  key: uuid().primaryKey(),
+  deletableAt: defineTimestamp().notNull(),
+});

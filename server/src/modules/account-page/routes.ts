@@ -3,11 +3,11 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Routes } from '../../context.js';
 import { signInBodySchema } from '../auth/schemas.js';
-import { registerViews } from '../web/views.js';
+import { pageOptions, registerViews, SEE_OTHER } from '../web/views.js';
+import { registerDataRoutes } from './data-routes.js';
 import { getAccountOverview } from './overview.js';
 import { endWebSession, findWebSession, registerWebSession, startWebSession } from './web-session.js';
 
-const SEE_OTHER = 303;
 const EXPIRED_FORM_MESSAGE = 'That form had expired. Please try again.';
 
 const ERROR_MESSAGES: Record<string, string> = {
@@ -18,9 +18,6 @@ const ERROR_MESSAGES: Record<string, string> = {
   FST_CSRF_MISSING_SECRET: EXPIRED_FORM_MESSAGE,
   FST_CSRF_INVALID_TOKEN: EXPIRED_FORM_MESSAGE,
 };
-
-/** These routes authenticate with a cookie, not with the API's bearer token. */
-const pageOptions = { config: { access: 'public' }, schema: { hide: true } } as const;
 
 const submittedEmailSchema = z.object({ email: z.string() }).catch({ email: '' });
 
@@ -37,7 +34,7 @@ function renderError(error: FastifyError, request: FastifyRequest, reply: Fastif
   reply.status(statusCode);
   return code in ERROR_MESSAGES
     ? renderSignIn(request, reply, ERROR_MESSAGES[code])
-    : reply.viewAsync('error', { title: 'This didn’t load' });
+    : reply.viewAsync('error', { title: 'This didn’t load', isRateLimited: statusCode === 429 });
 }
 
 export const accountPageRoutes: Routes = async (app, { context }) => {
@@ -48,6 +45,7 @@ export const accountPageRoutes: Routes = async (app, { context }) => {
   app.addHook('onSend', async (_request, reply) => {
     reply.header('cache-control', 'no-store');
   });
+  await app.register(registerDataRoutes);
 
   app.get('/manage-plan', pageOptions, (_request, reply) =>
     reply.redirect(context.settings.managePlanUrl ?? '/account'),

@@ -7,6 +7,9 @@ import { getReadableUpload, sendUploadContent } from './download.js';
 import { receiveUpload } from './receive.js';
 import { createUploadQuerySchema, uploadMetadataSchema, uploadParamsSchema } from './schemas.js';
 
+/** Closes the connection of a phone that lost its signal, which frees the partial file. */
+const UPLOAD_IDLE_TIMEOUT_MS = 120_000;
+
 export const uploadRoutes: Routes = async (app, { context }) => {
   // The plugin truncates a file at `fileSize`; the extra byte lets `storeUpload` detect the excess.
   await app.register(multipart, { limits: { fileSize: MAX_FILE_BYTES + 1, fieldSize: 2000, parts: 10 } });
@@ -21,7 +24,10 @@ export const uploadRoutes: Routes = async (app, { context }) => {
         response: { 200: attachmentSchema },
       },
     },
-    (request) => receiveUpload(context, request, request.query.purpose),
+    (request, reply) => {
+      reply.raw.setTimeout(UPLOAD_IDLE_TIMEOUT_MS, () => reply.raw.destroy());
+      return receiveUpload(context, request, request.query.purpose);
+    },
   );
 
   app.get(

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createReadStream, createWriteStream } from 'node:fs';
-import { mkdtemp, rm, stat } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { stat } from 'node:fs/promises';
 import path from 'node:path';
 import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
@@ -16,6 +15,7 @@ import { MAX_FILE_BYTES } from '../plans/limits.js';
 import { convertToAttachment, type Attachment } from './attachments.js';
 import { deleteOrphanedBlobs } from './orphaned-blobs.js';
 import { processFile } from './processing.js';
+import { runWithTemporaryDirectory } from './temporary-files.js';
 
 const QUOTA_EXEMPT_PURPOSES: UploadPurpose[] = ['avatar', 'certificate'];
 
@@ -76,13 +76,12 @@ async function saveUpload(
 }
 
 /** Streams `content` to a temporary file, processes it for its purpose and saves the result. */
-export async function storeUpload(
+export function storeUpload(
   context: Context,
   ownerId: string,
   { purpose, name, content }: IncomingFile,
 ): Promise<Attachment> {
-  const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'pilcrow-upload-'));
-  try {
+  return runWithTemporaryDirectory(async (temporaryDirectory) => {
     const inputPath = path.join(temporaryDirectory, 'input');
     const outputPath = path.join(temporaryDirectory, 'output');
     await pipeline(content, enforceSizeLimits, createWriteStream(inputPath));
@@ -92,9 +91,7 @@ export async function storeUpload(
       createReadStream(filePath),
     );
     return convertToAttachment(upload);
-  } finally {
-    await rm(temporaryDirectory, { recursive: true, maxRetries: 2 });
-  }
+  });
 }
 
 /** Copies `source` byte for byte into a document of `ownerId`. */

@@ -10,7 +10,7 @@ const PADDED_NUMBER_LENGTH = 10;
 /** Orders folders before files, then by name with numbers by value: "Annexure 2" precedes "Annexure 10". */
 export function buildSortKey(name: string, kind: 'folder' | 'file'): string {
   const paddedName = name.toLowerCase().replace(/\d+/g, (digits) => digits.padStart(PADDED_NUMBER_LENGTH, '0'));
-  return `${kind === 'folder' ? 0 : 1}${paddedName}`.slice(0, MAX_SORT_KEY_LENGTH).toWellFormed();
+  return `${kind === 'folder' ? 0 : 1}${paddedName}`.slice(0, MAX_SORT_KEY_LENGTH).trimEnd().toWellFormed();
 }
 
 /** Returns the first of "order.pdf", "order (2).pdf", "order (3).pdf", … that the folder does not hold. */

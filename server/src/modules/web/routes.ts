@@ -4,6 +4,8 @@ import { fileURLToPath } from 'node:url';
 import fastifyStatic from '@fastify/static';
 import type { Routes } from '../../context.js';
 
+const PACKAGES_BY_PREFIX = { '/static/pdfjs/': 'pdfjs-dist', '/static/inter/': '@fontsource-variable/inter' };
+
 /** pdf.js decodes scanned pages with WebAssembly. A PDF can neither run a script nor reach another origin. */
 const CONTENT_SECURITY_POLICY = [
   "default-src 'self'",
@@ -17,7 +19,7 @@ function getPackageDirectory(packageName: string): string {
   return path.dirname(createRequire(import.meta.url).resolve(`${packageName}/package.json`));
 }
 
-/** The stylesheet of the web pages and the PDF viewer. None of these files holds member data. */
+/** The web pages' stylesheets and font, and the PDF viewer. None of these files holds member data. */
 export const staticPageRoutes: Routes = async (app) => {
   app.addHook('onRoute', (route) => {
     route.config = { ...route.config, access: 'public' };
@@ -29,9 +31,7 @@ export const staticPageRoutes: Routes = async (app) => {
     prefix: '/static/',
     root: fileURLToPath(new URL('../../../public', import.meta.url)),
   });
-  await app.register(fastifyStatic, {
-    prefix: '/static/pdfjs/',
-    root: getPackageDirectory('pdfjs-dist'),
-    decorateReply: false,
-  });
+  for (const [prefix, packageName] of Object.entries(PACKAGES_BY_PREFIX)) {
+    await app.register(fastifyStatic, { prefix, root: getPackageDirectory(packageName), decorateReply: false });
+  }
 };

@@ -4,6 +4,7 @@ import { expect, it, onTestFinished } from 'vitest';
 import { developmentSettings } from '../../../dev/settings.js';
 import { buildApp } from '../../../src/app.js';
 import { openDatabase } from '../../../src/db/client.js';
+import { findUserByEmail } from '../../../src/modules/auth/credentials.js';
 import { createMember } from '../../support/members.js';
 import { setUpTestApp, testApp } from '../../support/test-app.js';
 import { createUpload } from '../../support/uploads.js';
@@ -89,10 +90,13 @@ it.each([
   expect(await browser.getAccountPage()).toContain(SIGN_IN_FORM);
 });
 
-it('refuses the CSRF token of another browser', async () => {
+it.each(['/account/sign-out', '/account/deletion'])('refuses the CSRF token of another browser at %s', async (url) => {
   const { browser } = await signIn();
 
-  const response = await browser.sendRequest('/account/sign-out', { _csrf: await createBrowser().getCsrfToken() });
+  const response = await browser.sendRequest(url, {
+    _csrf: await createBrowser().getCsrfToken(),
+    confirmation: 'DELETE',
+  });
 
   expect(response.statusCode).toBe(403);
 });
@@ -131,4 +135,28 @@ it.each([
   const browser = createBrowser(await buildSecondApp({ ...httpsOptions.settings, managePlanUrl }));
 
   expect((await browser.sendRequest('/manage-plan')).headers.location).toBe(expectedLocation);
+});
+
+it('redirects a signed-out export to the sign-in form', async () => {
+  expect((await createBrowser().sendRequest('/account/export')).headers.location).toBe('/account');
+});
+
+it('limits exports for each member, not for their shared address', async () => {
+  const [first, second] = await Promise.all([signIn(), signIn()]);
+  await Promise.all(Array.from({ length: 5 }, () => first.browser.sendRequest('/account/export')));
+
+  expect((await first.browser.sendRequest('/account/export')).statusCode).toBe(429);
+  expect((await second.browser.sendRequest('/account/export')).headers['content-type']).toBe('application/zip');
+});
+
+it.each([
+  ['DELETE', 'Your account has been deleted', true],
+  ['delete', 'Nothing was deleted', false],
+])('answers the confirmation %s with "%s"', async (confirmation, expectedMessage, isDeleted) => {
+  const { member, browser } = await signIn();
+
+  const response = await browser.submitForm('/account/deletion', { confirmation });
+
+  expect(response.body).toContain(expectedMessage);
+  expect((await findUserByEmail(testApp.db, member.email)) === undefined).toBe(isDeleted);
 });

@@ -1,6 +1,7 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import { eq, sql } from 'drizzle-orm';
 import { afterEach, expect, it, vi } from 'vitest';
+import { storeSeedFile } from '../../../dev/seed/files.js';
 import { storageEntries } from '../../../src/db/schema/storage.js';
 import { users } from '../../../src/db/schema/users.js';
 import { releaseUploads } from '../../../src/modules/files/attachments.js';
@@ -9,7 +10,6 @@ import { createMember } from '../../support/members.js';
 import { createFolder, createStoredFile, deleteEntry, getUsedBytes } from '../../support/storage.js';
 import { setUpTestApp, testApp } from '../../support/test-app.js';
 import { createUpload, listBlobKeys, SAMPLE_PDF } from '../../support/uploads.js';
-import { storeSeedFile } from '../../../dev/seed/files.js';
 
 setUpTestApp();
 afterEach(() => vi.restoreAllMocks());

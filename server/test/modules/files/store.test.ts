@@ -1,9 +1,10 @@
-import { mkdtemp, readdir, rm } from 'node:fs/promises';
+import { mkdir, mkdtemp, readdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { PassThrough } from 'node:stream';
 import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
 import { setPlan } from '../../../src/modules/plans/subscriptions.js';
+import { temporaryFileWorker } from '../../../src/workers/file-cleanup.js';
 import { createMember, type TestMember } from '../../support/members.js';
 import { getUsedBytes } from '../../support/storage.js';
 import { setUpTestApp, testApp } from '../../support/test-app.js';
@@ -146,6 +147,19 @@ describe('incomplete requests', () => {
     body.end(Buffer.alloc(sizeBytes));
 
     expect(await (await response).json()).toMatchObject({ code: 'invalid_multipart' });
+  });
+
+  it("deletes a killed process's temporary directory without disturbing an upload in progress", async () => {
+    await mkdir(path.join(temporaryDirectory, `pilcrow-upload-${Date.parse('2020-01-01')}-abcdef`));
+    const { body, response } = startChunkedUpload(await createMember());
+    body.write(Buffer.alloc(1e6));
+    await expect.poll(() => readdir(temporaryDirectory)).toHaveLength(2);
+
+    await temporaryFileWorker.run(testApp.context);
+    body.end(CLOSING_BOUNDARY);
+
+    expect((await response).status).toBe(200);
+    expect(await readdir(temporaryDirectory)).toEqual([]);
   });
 
   it('refuses a JSON body', async () => {
