@@ -4,7 +4,7 @@ import { uploads } from '../../../src/db/schema/files.js';
 import { signIn, signUp } from '../../support/auth.js';
 import { createActiveMember } from '../../support/active-member.js';
 import { createMember } from '../../support/members.js';
-import { getUnreadCount } from '../../support/messages.js';
+import { createConnectedMembers, createMessage, getUnreadCount } from '../../support/messages.js';
 import { fetchPost } from '../../support/posts.js';
 import { getLeaderboard, getQuestion, getReputation } from '../../support/questions.js';
 import { connectSocket, waitForEvent } from '../../support/sockets.js';
@@ -50,6 +50,16 @@ it('closes an open socket at once', async () => {
   await deleteAccount(member);
 
   expect(await disconnection).toBe('io server disconnect');
+});
+
+it('notifies the open socket of a member who shares a thread', async () => {
+  const { sender, recipient } = await createConnectedMembers();
+  await createMessage(sender, recipient);
+  const event = waitForEvent(await connectSocket(recipient.accessToken), 'relationship:changed');
+
+  await deleteAccount(sender);
+
+  expect(await event).toEqual({ memberId: sender.id });
 });
 
 it('lets the address register again after the purge', async () => {
