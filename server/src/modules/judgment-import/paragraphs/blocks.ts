@@ -7,6 +7,7 @@ const SHORT_LINE_RATIO = 0.75;
 
 const ITEM_LABEL =
   /^["“'‘]?(?:\(?(?:\d{1,3}|[a-zA-Z]|[ivx]{1,5}|[IVX]{1,5})\)|(?:\d{1,3}(?:\.\d{1,2})*|[a-uw-z]|[ivx]{2,5})\.(?: |$)|\d{1,3}(?:\.\d{1,2})+ \p{Lu}|[•▪])/u;
+const UNFINISHED_PHRASE = / (?:the|an|of|to|in|by|for|with)$/;
 const SENTENCE_CONTINUATION = /^(?:[\p{Ll},;:)\]]|\.(?!\.))/u;
 
 export function startsListItem(text: string): boolean {
@@ -26,7 +27,7 @@ function startsBlock(line: Line, previous: Line, wrapWidth: number | null): bool
     return wrapWidth === null && isPreviousComplete;
   }
   if (wrapWidth === null) {
-    return true;
+    return !UNFINISHED_PHRASE.test(previous.text.slice(-10));
   }
   const isPreviousShort = previous.text.length < wrapWidth * SHORT_LINE_RATIO;
   // Double-spaced text has a blank line before every line.

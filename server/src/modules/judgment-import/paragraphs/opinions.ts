@@ -1,5 +1,6 @@
+import { findEndMatterStart, omitRecordOfProceedings } from './end-matter.js';
 import { splitAtMissingNumbers } from './inline-numbers.js';
-import { countCharacters, endsSentence, isProse, type Line } from './lines.js';
+import { countCharacters, isProse, type Line } from './lines.js';
 import { findMarkers, type Marker } from './markers.js';
 import { selectParagraphMarkers } from './numbering.js';
 import { findOpinionHeadings, parseStandaloneHeading, type OpinionHeading } from './opinion-headings.js';
@@ -13,14 +14,14 @@ export interface Opinion {
   endMatter: Line[];
 }
 
-const SIGNATURE =
-  /^(?:[.…_ -]{4,}[ ,]*(?:C\.?J\.?I?|J)\b|\(?sd\/|Headnotes prepared by|(?:[([][\p{L} .]{3,50}[)\]] |.{0,25}\d{4}\.? )?(?:Judge|Chief Justice|Member ?\(\w+\)|Chairperson)$|[([]Justice [\p{L} .]{3,50}[)\]])/iu;
-const RECORD_OF_PROCEEDINGS = /^ITEM NO\b/;
 /** A table of contents or an epigraph can put this many lines between a heading and its running text. */
 const MAX_LINES_BEFORE_TEXT = 6;
 /** `Leave granted.` and the like can precede paragraph 1. */
 const MAX_OPENING_LENGTH = 300;
 const MAX_USUAL_PARAGRAPH_LENGTH = 8000;
+/** The share of a numbered opinion that can lie before its first number, after its last or in overlong paragraphs. */
+const MAX_UNNUMBERED_SHARE = 0.6;
+const MAX_UNNUMBERED_SHARE_OF_LIKELY_LIST = 0.25;
 
 /** Drops the headings that are signatures or attributions, which neither new numbering nor running text follows. */
 function confirmHeadings(headings: OpinionHeading[], markers: Marker[], lines: Line[]): OpinionHeading[] {
@@ -50,33 +51,12 @@ function isEmbeddedList(markers: Marker[], lines: Line[]): boolean {
     .reduce((sum, length) => sum + length, leadingLength);
   const unnumberedShare = unnumberedLength / countCharacters(lines);
   if ((first.isIntroduced && leadingLength > 0) || leadingLength > MAX_USUAL_PARAGRAPH_LENGTH) {
-    return unnumberedShare > 0.25;
+    return unnumberedShare > MAX_UNNUMBERED_SHARE_OF_LIKELY_LIST;
   }
   const followsUnnumberedFirstParagraph = first.number === 2 && first.score === 1;
-  return leadingLength > MAX_OPENING_LENGTH && unnumberedShare > 0.6 && !followsUnnumberedFirstParagraph;
-}
-
-/** The index of the first line of the signatures at or after `fromIndex`, or the line count. */
-function findEndMatterStart(lines: Line[], fromIndex: number): number {
-  for (let index = fromIndex; index < lines.length; index += 1) {
-    const text = lines[index]?.text ?? '';
-    const isSignature = SIGNATURE.test(text) && /^(?:\P{Ll}|sd)/u.test(text);
-    const isJudgeName = parseStandaloneHeading(text) !== undefined;
-    if (!isSignature && !isJudgeName) {
-      continue;
-    }
-    // A judge's name, the place and the date can precede the line that identifies a signature.
-    const start =
-      lines.findLastIndex((line, lineIndex) => lineIndex < index && (isProse(line.text) || endsSentence(line.text))) +
-      1;
-    const isFollowedByText = lines
-      .slice(index + 1, index + 3)
-      .some((line) => isProse(line.text) && line.text.length > 50);
-    if (!isFollowedByText || /^[.…_]/.test(text)) {
-      return index - start <= 3 && start >= fromIndex ? start : index;
-    }
-  }
-  return lines.length;
+  return (
+    leadingLength > MAX_OPENING_LENGTH && unnumberedShare > MAX_UNNUMBERED_SHARE && !followsUnnumberedFirstParagraph
+  );
 }
 
 function buildOpinion(
@@ -92,13 +72,6 @@ function buildOpinion(
   const lines = allLines.slice(startIndex, endIndex);
   const endMatter = lines.splice(findEndMatterStart(lines, (markers.at(-1)?.lineIndex ?? 0) + 1));
   return { title, lines, markers: isEmbeddedList(markers, lines) ? [] : markers, endMatter };
-}
-
-/** Omits the registry's record of proceedings, which follows the signatures and has numbers of its own. */
-function omitRecordOfProceedings(lines: Line[]): Line[] {
-  const signatureIndex = lines.findLastIndex(({ text }) => /^[.…]/.test(text) && SIGNATURE.test(text));
-  const recordIndex = lines.findIndex(({ text }, index) => index > signatureIndex && RECORD_OF_PROCEEDINGS.test(text));
-  return signatureIndex >= 0 && recordIndex >= 0 ? lines.slice(0, recordIndex) : lines;
 }
 
 function findStructure(lines: Line[], isWrapped: boolean): { headings: OpinionHeading[]; markers: Marker[] } {

@@ -15,9 +15,10 @@ export interface DocumentParts {
 const DOCUMENT_HEADING =
   /^(?:oral|common|cav|final)?(?:judge?ment|order)(?:(?:and)?order)?(?:oral|cav|ofthesupremecourt)?$/;
 const DELIVERY_STATEMENT =
-  /^The (?:following )?(?:judge?ments?|orders?|opinions?)\b.{0,120}\b(?:w\w\w|were) (?:delivered ?(?:by\b|:|$)|as follows)[\s:-]*(.{0,100})$/i;
+  /^The (?:following )?(?:judge?ments?|orders?|opinions?)\b.{0,120}\bw\w{2,3} (?:delivered by\b[\s:-]*(.{0,100})|(?:delivered|as follows)[\s:-]*)$/i;
 const HEADNOTE_HEADING = /^(?:HEAD ?NOTES?|Head ?notes?†?|ACT|Issue for Consideration|SYLLABUS|CATCHWORDS)(?: ?:|$)/;
-const HEADNOTE_END = /^(?:Case Arising From$|[A-Za-z /]{5,40} JURISDICTION ?:)/;
+const HEADNOTE_END =
+  /^(?:Case Arising From$|[A-Z /]{0,20}(?:ORIGINAL|APPELLATE|INHERENT|ADVISORY|REVIEW)[A-Z /]{0,20} JURISDICTION ?:)/;
 const HEADER_FORMULA =
   /^(?:whether|to be referred|for (?:the )?(?:appell|petition|respond)|through|counsel for .{1,30}:|equivalent citations|\(|\[)|\bfor (?:the )?(?:appell|petition|respond)\w+\.?$|\b(?:reserved|pronounced|delivered|decided|heard) on\W*\d[^a-z]*(?:\w+\W+\d{4})?$/i;
 const CASE_DESCRIPTION = /^.{0,45}\d+ of \d{4}\b|^.{1,200} (?:v|vs|versus)\.? /i;
@@ -86,7 +87,7 @@ function findHeadnote(lines: Line[]): { start: number; end: number } | undefined
   const start = lines.findIndex(({ text }) => HEADNOTE_HEADING.test(text));
   const earlierLines = lines.slice(0, Math.max(start, 0));
   const isInBody =
-    earlierLines.some(isNumberedBodyText) ||
+    earlierLines.some((line) => isNumberedBodyText(line) || isDocumentHeading(line.text)) ||
     countCharacters(earlierLines.filter(isBodyText)) > MAX_FRONT_MATTER_PROSE_LENGTH;
   if (start < 0 || isInBody) {
     return findUntitledHeadnote(lines);
@@ -95,7 +96,7 @@ function findHeadnote(lines: Line[]): { start: number; end: number } | undefined
     lines.findIndex(({ text }, index) => index > start && isEnd(text));
   const end = [
     findEnd((text) => HEADNOTE_END.test(text)),
-    findEnd((text) => DELIVERY_STATEMENT.test(text) || (isDocumentHeading(text) && !endsSentence(text))),
+    findEnd((text) => DELIVERY_STATEMENT.test(text) || (isDocumentHeading(text) && /^J[^.]*$/.test(text))),
     findEnd(isOpinionHeading),
     findEnd((text) => parseMarker(text)?.number === 1),
   ].find((index) => index >= 0);

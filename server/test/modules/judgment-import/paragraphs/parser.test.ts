@@ -35,6 +35,21 @@ describe('kinds', () => {
     ]);
   });
 
+  it('keeps the text after a quoted signature in the body', () => {
+    const order = 'That letter was not a notice under the rules, and the appeal is allowed.';
+
+    const paragraphs = parseLines(
+      'The letter reads:',
+      'Your licence is cancelled.',
+      'Sd/-',
+      'Secretary',
+      'Port Board',
+      order,
+    );
+
+    expect(paragraphs.at(-1)).toMatchObject({ kind: 'body', text: order });
+  });
+
   it('keeps numbered parties in the front matter', () => {
     const parties = ['Asha Stores', 'Versus', '1. THE STATE', '2. THE COLLECTOR', '3. THE INSPECTOR', 'ORDER'];
 
@@ -58,6 +73,12 @@ describe('text from printed pages', () => {
     const paragraphs = parseLines('1. The notice was served on the', ...interruption, 'holder of the licence.');
 
     expect(paragraphs).toMatchObject([{ text: 'The notice was served on the holder of the licence.' }]);
+  });
+
+  it('joins a sentence that breaks before a capital letter', () => {
+    expect(parseLines('1. It was sent by the', 'Port Board.')).toMatchObject([
+      { text: 'It was sent by the Port Board.' },
+    ]);
   });
 
   it('keeps the text that shares a line with a signature stamp', () => {
