@@ -1,8 +1,8 @@
 import { customType, index, integer, pgTable, primaryKey, real, text, uuid } from 'drizzle-orm/pg-core';
 import { judgments, paragraphs } from './judgments.js';
+import { tsvector } from './word-vector.js';
 
 const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
-const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
 
 /** The citations under which a judgment is itself reported, as keys of the citation parser. */
 export const judgmentCitationKeys = pgTable(
@@ -84,16 +84,15 @@ export const searchPassages = pgTable(
   (table) => [primaryKey({ columns: [table.documentId, table.passageIndex] }), index().on(table.paragraphId)],
 );
 
-/** The spelling dictionary of party names. */
-export const searchPartyWords = pgTable(
-  'search_party_words',
-  {
-    word: text().primaryKey(),
-    /** The word and its single-letter deletions. Two words that are one edit apart share an element. */
-    deletionVariants: text().array().notNull(),
-  },
-  (table) => [
-    index().using('gin', table.deletionVariants).with({ fastupdate: false }),
-    index().using('gin', table.word.op('gin_trgm_ops')).with({ fastupdate: false }),
-  ],
+/** The spelling dictionary of party names. Two words that differ by a typo share a deletion variant. */
+export const searchPartySpellings = pgTable(
+  'search_party_spellings',
+  { deletionVariant: text().notNull(), word: text().notNull() },
+  (table) => [primaryKey({ columns: [table.deletionVariant, table.word] })],
 );
+
+/** A Bloom filter of a document's word pairs. It rules out most documents before their passages are read. */
+export const searchPhraseFilters = pgTable('search_phrase_filters', {
+  documentId: defineDocumentReference().primaryKey(),
+  bits: bytea().notNull(),
+});

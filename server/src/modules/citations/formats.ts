@@ -51,16 +51,18 @@ const COURT_SPELLINGS = [
 ];
 
 /** Upper-case words that occur between a year and a number without being a court code. */
-const NON_COURT_WORDS = `ACT AD AIR AND ART ARTICLE ARTICLES AT BNS BNSS BSA BY CHAPTER CLAUSE COVID CPC CRPC DATED DT
-  EUR FIR FOR FORM FROM FY GBP GST IN INR IPC IS ITEM NO NOS OF ON OR ORDER PAGE PARA PART PW DW RS RULE RULES SEC
-  SECTION SECTIONS SUPP SUPPL THE TILL TO TOP USD VOL WAS WITH JAN JANUARY FEB FEBRUARY MAR MARCH APR APRIL MAY JUN
-  JUNE JUL JULY AUG AUGUST SEP SEPT OCT OCTOBER NOV NOVEMBER DEC DECEMBER`.split(/\s+/);
+const NON_COURT_WORDS = `ACT AD AIR AND ART ARTICLE ARTICLES AT BETWEEN BNS BNSS BSA BY CHAPTER CLAUSE COVID CPC
+  CRPC DATED DT DW EUR FIR FOR FORM FROM FY GBP GST ILR IN INR IPC IS ISO ITEM JUDGMENT LR NO NOS OF ON OR ORDER
+  PAGE PARA PART PW RF RS RULE RULES SEC SECTION SECTIONS SUPP SUPPL THE TILL TO TOP USD VOL WAS WITH JAN JANUARY
+  FEB FEBRUARY MAR MARCH APR APRIL MAY JUN JUNE JUL JULY AUG AUGUST SEP SEPT OCT OCTOBER NOV NOVEMBER DEC DECEMBER`.split(
+  /\s+/,
+);
 
-/** Matches any of `names`, longest first, with an optional full stop and space between its letters. */
+/** Matches any of `names`, longest first, with any full stops, spaces or ampersands between its letters. */
 function buildAbbreviationPattern(names: string[]): string {
   const patterns = names
     .toSorted((first, second) => second.length - first.length)
-    .map((name) => [...name].join(String.raw`(?:\.?\s?|\s?&\s?)`));
+    .map((name) => [...name].join(String.raw`[.\s&]*`));
   return String.raw`(?:${patterns.join('|')})\.?`;
 }
 
@@ -68,7 +70,8 @@ function buildPattern(flags: string, ...elements: string[]): RegExp {
   return new RegExp(String.raw`(?<![A-Za-z\d])${elements.join('')}(?![A-Za-z\d]|[./]\d+[./]\d)`, flags);
 }
 
-const GAP = String.raw`\s{0,3}`;
+/** Unbounded, because V8 unrolls bounded repetitions and then takes seconds to compile these patterns. */
+const GAP = String.raw`\s*`;
 const YEAR = String.raw`(?:[(\[](?=\d{4}[)\]]))?(?<year>(?:18|19|20)\d\d)(?!\d)[)\]]?${GAP}`;
 const SUPPLEMENT = String.raw`(?:\(?(?<supplement>Sup(?:pl|p|l)?)\.?\)?${GAP})?`;
 const VOLUME = String.raw`(?:[(\[]?(?<volume>\d{1,3})(?!\d)[)\]]?${GAP})?`;

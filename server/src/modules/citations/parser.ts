@@ -23,7 +23,8 @@ export function findCitations(text: string): CitationMatch[] {
   }
   const citations: CitationMatch[] = [];
   for (const { pattern, getKeyParts } of CITATION_FORMATS) {
-    for (const match of text.matchAll(pattern)) {
+    // `matchAll` would copy these long patterns on every call.
+    for (let match = pattern.exec(text); match; match = pattern.exec(text)) {
       const start = match.index;
       const end = start + match[0].length;
       if (!citations.some((citation) => citation.start < end && start < citation.end)) {

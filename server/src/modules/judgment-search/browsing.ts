@@ -27,7 +27,7 @@ async function countJudgments(db: Database, condition: SQL): Promise<number | nu
 
 /** Lists the library by date, for a request without a query. */
 export async function browseJudgments(
-  { db, clock }: Context,
+  { db, clock }: Pick<Context, 'db' | 'clock'>,
   viewerId: string,
   request: JudgmentSearchQuery,
 ): Promise<JudgmentSearchPage> {

@@ -1,4 +1,5 @@
 import { getFrequencyWeight } from './bm25.js';
+import { buildPhraseFilter, getWordPairHashes } from './phrase-filter.js';
 import {
   getPassageIndex,
   getPosition,
@@ -32,6 +33,7 @@ export interface Posting {
 export interface AnalyzedDocument {
   passages: Passage[];
   postings: Posting[];
+  phraseFilter: Buffer;
   wordCount: number;
 }
 
@@ -64,15 +66,18 @@ function buildPosting(term: string, positions: number[], wordCount: number): Pos
 export function analyzeDocument(title: string, paragraphs: SourceParagraph[]): AnalyzedDocument {
   const passages: Passage[] = [];
   const positionsByTerm = new Map<string, number[]>();
+  const wordPairHashes: number[] = [];
   let wordCount = 0;
   for (const { id, text } of [{ id: null, text: title }, ...paragraphs]) {
     const words = splitWords(text);
     wordCount += words.length;
+    getWordPairHashes(words.map((word) => word.text)).forEach((hash) => wordPairHashes.push(hash));
     for (const { term, wordIndex } of tokenizeText(text, words)) {
       const passageIndex = passages.length + Math.floor(wordIndex / PASSAGE_STRIDE);
       addPosition(positionsByTerm, term, getPosition(passageIndex, wordIndex % PASSAGE_STRIDE));
     }
-    for (let wordIndex = 0; wordIndex < words.length; wordIndex += PASSAGE_STRIDE) {
+    // A text without words gets an empty passage, so the title always has TITLE_PASSAGE_INDEX.
+    for (let wordIndex = 0; wordIndex < Math.max(words.length, 1); wordIndex += PASSAGE_STRIDE) {
       passages.push({
         passageIndex: passages.length,
         paragraphId: id,
@@ -83,5 +88,5 @@ export function analyzeDocument(title: string, paragraphs: SourceParagraph[]): A
     }
   }
   const postings = Array.from(positionsByTerm, ([term, positions]) => buildPosting(term, positions, wordCount));
-  return { passages, postings, wordCount };
+  return { passages, postings, phraseFilter: buildPhraseFilter(wordPairHashes), wordCount };
 }

@@ -5,18 +5,25 @@ import { getOnlyRow } from '../../db/queries.js';
 import { judgments } from '../../db/schema/judgments.js';
 import type { JudgmentFilterOptions, JudgmentSearchQuery } from './schemas.js';
 
-/** The visible judgments that pass the filters of `request`. */
-export function buildFilterCondition(request: JudgmentSearchQuery): SQL {
+function getFilterConditions(request: JudgmentSearchQuery): SQL[] {
   const { court, yearFrom, yearTo, practiceArea, freeOnly, landmarkOnly } = request;
-  return sql`${and(
-    buildJudgmentVisibilityCondition(),
+  return [
     court ? eq(judgments.court, court) : undefined,
     yearFrom ? gte(judgments.decidedOn, `${yearFrom}-01-01`) : undefined,
     yearTo ? lte(judgments.decidedOn, `${yearTo}-12-31`) : undefined,
     practiceArea ? arrayContains(judgments.practiceAreas, [practiceArea]) : undefined,
-    freeOnly ? eq(judgments.isFree, true) : undefined,
-    landmarkOnly ? eq(judgments.isLandmark, true) : undefined,
-  )}`;
+    freeOnly ? sql`${judgments.isFree}` : undefined,
+    landmarkOnly ? sql`${judgments.isLandmark}` : undefined,
+  ].filter((condition) => condition !== undefined);
+}
+
+export function hasFilters(request: JudgmentSearchQuery): boolean {
+  return getFilterConditions(request).length > 0;
+}
+
+/** The visible judgments that pass the filters of `request`. */
+export function buildFilterCondition(request: JudgmentSearchQuery): SQL {
+  return sql`${and(buildJudgmentVisibilityCondition(), ...getFilterConditions(request))}`;
 }
 
 export function buildDateOrder(sort: JudgmentSearchQuery['sort']): SQL[] {

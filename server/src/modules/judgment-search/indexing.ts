@@ -1,13 +1,14 @@
 import { createHash } from 'node:crypto';
-import { and, eq, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Executor } from '../../db/client.js';
 import { getOnlyRow } from '../../db/queries.js';
 import {
   judgmentCitationKeys,
   searchDocuments,
   searchDocumentTerms,
-  searchPartyWords,
+  searchPartySpellings,
   searchPassages,
+  searchPhraseFilters,
   searchPostings,
   searchTerms,
 } from '../../db/schema/judgment-search.js';
@@ -33,25 +34,34 @@ function getContentHash({ title, citations, paragraphs }: IndexedJudgment): stri
   return createHash('sha256').update(JSON.stringify(content)).digest('hex');
 }
 
-async function isIndexCurrent(transaction: Executor, judgmentId: string, contentHash: string): Promise<boolean> {
-  const rows = await transaction
-    .select({ id: searchDocuments.id })
+async function findIndexedHash(transaction: Executor, judgmentId: string): Promise<string | undefined> {
+  const [row] = await transaction
+    .select({ contentHash: searchDocumentTerms.contentHash })
     .from(searchDocuments)
     .innerJoin(searchDocumentTerms, eq(searchDocumentTerms.documentId, searchDocuments.id))
-    .where(and(eq(searchDocuments.judgmentId, judgmentId), eq(searchDocumentTerms.contentHash, contentHash)));
-  return rows.length > 0;
+    .where(eq(searchDocuments.judgmentId, judgmentId));
+  return row?.contentHash;
 }
 
-async function replaceCitationKeys(transaction: Executor, judgmentId: string, citations: string[]): Promise<void> {
-  const keys = [...new Set(citations.flatMap(getCitationKeys))];
+/** Any two judgments share dictionary rows, so concurrent imports would deadlock without this lock. */
+async function lockDictionaries(transaction: Executor): Promise<void> {
+  await transaction.execute(sql`select pg_advisory_xact_lock(hashtextextended('search_terms', 0))`);
+}
+
+async function deleteIndexRows(transaction: Executor, judgmentId: string): Promise<void> {
+  await lockDictionaries(transaction);
   await transaction.delete(judgmentCitationKeys).where(eq(judgmentCitationKeys.judgmentId, judgmentId));
+  await transaction.delete(searchDocuments).where(eq(searchDocuments.judgmentId, judgmentId));
+}
+
+async function insertCitationKeys(transaction: Executor, judgmentId: string, citations: string[]): Promise<void> {
+  const keys = [...new Set(citations.flatMap(getCitationKeys))];
   if (keys.length > 0) {
     await transaction.insert(judgmentCitationKeys).values(keys.map((key) => ({ key, judgmentId })));
   }
 }
 
-async function replacePassages(transaction: Executor, documentId: number, passages: Passage[]): Promise<void> {
-  await transaction.delete(searchPassages).where(eq(searchPassages.documentId, documentId));
+async function insertPassages(transaction: Executor, documentId: number, passages: Passage[]): Promise<void> {
   await transaction.execute(sql`
     insert into ${searchPassages} (document_id, passage_index, paragraph_id, start_offset, end_offset, words)
     select ${documentId}::integer, * from json_to_recordset(${JSON.stringify(passages)}) as passage(
@@ -60,16 +70,16 @@ async function replacePassages(transaction: Executor, documentId: number, passag
   `);
 }
 
-async function addPartyWords(transaction: Executor, words: string[]): Promise<void> {
-  if (words.length > 0) {
-    await transaction
-      .insert(searchPartyWords)
-      .values(words.map((word) => ({ word, deletionVariants: getDeletionVariants(word) })))
-      .onConflictDoNothing();
-  }
+async function insertPartySpellings(transaction: Executor, words: string[]): Promise<void> {
+  const rows = words.flatMap((word) => getDeletionVariants(word).map((variant) => ({ variant, word })));
+  await transaction.execute(sql`
+    insert into ${searchPartySpellings} (deletion_variant, word)
+    select * from json_to_recordset(${JSON.stringify(rows)}) as spelling(variant text, word text)
+    on conflict do nothing
+  `);
 }
 
-async function replacePostings(
+async function insertPostings(
   transaction: Executor,
   documentId: number,
   postings: Posting[],
@@ -79,7 +89,6 @@ async function replacePostings(
     ...posting,
     positions: encodePositions(posting.positions).toString('base64'),
   }));
-  await transaction.delete(searchDocumentTerms).where(eq(searchDocumentTerms.documentId, documentId));
   // ON CONFLICT would consume an identity value for every existing term.
   await transaction.execute(sql`
     with posting as (
@@ -107,21 +116,24 @@ async function replacePostings(
 /** Adds a judgment to the search index, or replaces its rows. Call it last: it holds a global lock until commit. */
 export async function indexJudgment(transaction: Executor, judgment: IndexedJudgment): Promise<void> {
   const contentHash = getContentHash(judgment);
-  if (await isIndexCurrent(transaction, judgment.id, contentHash)) {
+  const indexedHash = await findIndexedHash(transaction, judgment.id);
+  if (indexedHash === contentHash) {
     return;
   }
-  const { passages, postings, wordCount } = analyzeDocument(judgment.title, judgment.paragraphs);
+  const { passages, postings, phraseFilter, wordCount } = analyzeDocument(judgment.title, judgment.paragraphs);
   const partyWords = getPartyWords(judgment.title);
-  const document = await transaction
+  if (indexedHash) {
+    await deleteIndexRows(transaction, judgment.id);
+  }
+  const { documentId } = await transaction
     .insert(searchDocuments)
     .values({ judgmentId: judgment.id, partyWords, wordCount })
-    .onConflictDoUpdate({ target: searchDocuments.judgmentId, set: { partyWords, wordCount } })
-    .returning({ id: searchDocuments.id })
+    .returning({ documentId: searchDocuments.id })
     .then(getOnlyRow);
-  await replaceCitationKeys(transaction, judgment.id, judgment.citations);
-  await replacePassages(transaction, document.id, passages);
-  // Any two judgments share dictionary rows, so concurrent imports would deadlock without this lock.
-  await transaction.execute(sql`select pg_advisory_xact_lock(hashtextextended('search_terms', 0))`);
-  await addPartyWords(transaction, partyWords);
-  await replacePostings(transaction, document.id, postings, contentHash);
+  await insertCitationKeys(transaction, judgment.id, judgment.citations);
+  await insertPassages(transaction, documentId, passages);
+  await transaction.insert(searchPhraseFilters).values({ documentId, bits: phraseFilter });
+  await lockDictionaries(transaction);
+  await insertPartySpellings(transaction, partyWords);
+  await insertPostings(transaction, documentId, postings, contentHash);
 }

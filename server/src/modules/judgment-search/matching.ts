@@ -1,8 +1,14 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/client.js';
-import { searchDocuments, searchPassages, searchPostings } from '../../db/schema/judgment-search.js';
+import {
+  searchDocuments,
+  searchPassages,
+  searchPhraseFilters,
+  searchPostings,
+} from '../../db/schema/judgment-search.js';
 import { judgments } from '../../db/schema/judgments.js';
-import { buildFilterCondition } from './filters.js';
+import { buildFilterCondition, hasFilters } from './filters.js';
+import { getWordPairHashes } from './phrase-filter.js';
 import { formatPhraseQuery, type ParsedQuery } from './query-parser.js';
 import type { JudgmentSearchQuery } from './schemas.js';
 import type { WeightedTerm } from './terms.js';
@@ -24,9 +30,9 @@ export interface Matches {
 /** A query of more words is a description, and a result need not have all of them. */
 const MAX_KEYWORD_COUNT = 4;
 /** Bounds the latency of a long query. Reranking adds the scores of the terms that this omits. */
-const MAX_POSTING_COUNT = 60_000;
-/** The rarest words of the phrases select the candidates; verification checks the others. */
-const MAX_REQUIRED_PHRASE_TERM_COUNT = 5;
+const MAX_POSTING_COUNT = 25_000;
+/** Higher, because reading a posting costs less than verifying a candidate that it would exclude. */
+const MAX_PHRASE_POSTING_COUNT = 50_000;
 
 const NO_MATCHES: Matches = { documentIds: [], totalCount: 0 };
 
@@ -36,12 +42,16 @@ const SORT_ORDERS: Record<JudgmentSearchQuery['sort'], SQL> = {
   oldest: sql`decided_on, document_id`,
 };
 
-/** The required terms, then the others by descending weight while their postings fit `MAX_POSTING_COUNT`. */
-function selectScannedTerms(terms: WeightedTerm[], requiredTerms: WeightedTerm[]): WeightedTerm[] {
+/** The required terms, then the others by descending weight while their postings fit `maxPostingCount`. */
+function selectScannedTerms(
+  terms: WeightedTerm[],
+  requiredTerms: WeightedTerm[],
+  maxPostingCount: number,
+): WeightedTerm[] {
   const scannedTerms = [...requiredTerms];
   let postingCount = requiredTerms.reduce((sum, { documentCount }) => sum + documentCount, 0);
   for (const term of terms) {
-    const isWithinLimit = postingCount === 0 || postingCount + term.documentCount <= MAX_POSTING_COUNT;
+    const isWithinLimit = postingCount === 0 || postingCount + term.documentCount <= maxPostingCount;
     if (isWithinLimit && !requiredTerms.includes(term)) {
       scannedTerms.push(term);
       postingCount += term.documentCount;
@@ -52,26 +62,46 @@ function selectScannedTerms(terms: WeightedTerm[], requiredTerms: WeightedTerm[]
 
 /** A scalar subquery runs once per candidate and stops at the outer limit. `EXISTS` may become a full scan. */
 function buildPhraseCondition(words: string[]): SQL {
+  const hasEveryWordPair = sql`(
+    select 1 = all(
+      select get_bit(bits, hash % (octet_length(bits) * 8))
+      from unnest(${sql.param(getWordPairHashes(words))}::integer[]) hash
+    )
+    from ${searchPhraseFilters} phrase_filter where phrase_filter.document_id = candidate.document_id
+  )`;
   return sql`(
     select true from ${searchPassages} passage
-    where passage.document_id = candidate.document_id and passage.words @@ ${formatPhraseQuery(words)}::tsquery
+    where ${hasEveryWordPair} and passage.document_id = candidate.document_id
+      and passage.words @@ ${formatPhraseQuery(words)}::tsquery
     limit 1
   )`;
 }
 
+/** The rows of `scored` that pass the filters. Looking up each row's judgment would cost more than scoring it. */
+function buildFilteredSource(request: JudgmentSearchQuery): SQL {
+  const documents = sql`${searchDocuments} join ${judgments} on ${judgments.id} = ${searchDocuments.judgmentId}`;
+  const condition = buildFilterCondition(request);
+  if (request.sort === 'relevance' && !hasFilters(request)) {
+    return sql`scored where document_id not in (select ${searchDocuments.id} from ${documents} where not ${condition})`;
+  }
+  // OFFSET 0 keeps the subquery whole, so PostgreSQL hashes it once.
+  return sql`scored join (
+    select ${searchDocuments.id} as document_id, decided_on from ${documents} where ${condition} offset 0
+  ) filtered using (document_id)`;
+}
+
+/** The rarest words of the phrases select the candidates. Verification checks the others. */
+function selectRequiredPhraseTerms({ query, terms }: Search): string[] {
+  const phraseTerms = terms.filter(({ term }) => query.phraseTerms.includes(term));
+  return selectScannedTerms(phraseTerms, [], MAX_PHRASE_POSTING_COUNT).map(({ term }) => term);
+}
+
 /** Ranks by BM25, then verifies phrases in rank order until it has `rowLimit` documents. */
-async function matchDocuments(
-  db: Database,
-  { request, query, terms, namedIds }: Search,
-  keywords: string[],
-  rowLimit: number,
-): Promise<Matches> {
-  const phraseTerms = terms
-    .filter(({ term }) => query.phraseTerms.includes(term))
-    .slice(0, MAX_REQUIRED_PHRASE_TERM_COUNT);
-  const requiredTerms = new Set([...keywords, ...phraseTerms.map(({ term }) => term)]);
+async function matchDocuments(db: Database, search: Search, keywords: string[], rowLimit: number): Promise<Matches> {
+  const { request, query, terms, namedIds } = search;
+  const requiredTerms = new Set([...keywords, ...selectRequiredPhraseTerms(search)]);
   const isRequired = ({ term }: WeightedTerm): boolean => requiredTerms.has(term);
-  const scannedTerms = selectScannedTerms(terms, terms.filter(isRequired));
+  const scannedTerms = selectScannedTerms(terms, terms.filter(isRequired), MAX_POSTING_COUNT);
   const { rows } = await db.execute<{ documentId: number; candidateCount: number }>(sql`
     with scored as (
       select document_id, sum(posting.weight * term.weight) as score, null::bigint as named_rank
@@ -87,11 +117,7 @@ async function matchDocuments(
       union all
       select id, 0, rank from unnest(${sql.param(namedIds)}::integer[]) with ordinality as named(id, rank)
     ), candidate as (
-      select scored.*, decided_on, count(*) over ()::integer as candidate_count
-      from scored
-      join ${searchDocuments} on ${searchDocuments.id} = scored.document_id
-      join ${judgments} on ${judgments.id} = ${searchDocuments.judgmentId}
-      where ${buildFilterCondition(request)}
+      select *, count(*) over ()::integer as candidate_count from ${buildFilteredSource(request)}
       order by ${SORT_ORDERS[request.sort]}
     )
     select document_id as "documentId", candidate_count as "candidateCount" from candidate

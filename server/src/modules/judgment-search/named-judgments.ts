@@ -1,12 +1,12 @@
 import { and, arrayOverlaps, desc, eq, inArray, sql } from 'drizzle-orm';
 import type { Database } from '../../db/client.js';
-import { judgmentCitationKeys, searchDocuments, searchPartyWords } from '../../db/schema/judgment-search.js';
+import { judgmentCitationKeys, searchDocuments, searchPartySpellings } from '../../db/schema/judgment-search.js';
 import { judgments } from '../../db/schema/judgments.js';
 import { buildFilterCondition } from './filters.js';
 import type { ParsedQuery } from './query-parser.js';
 import type { JudgmentSearchQuery } from './schemas.js';
 import type { WeightedTerm } from './terms.js';
-import { getDeletionVariants, isWithinEditDistance } from './text/spelling.js';
+import { getDeletionVariants, isSpellingVariant } from './text/spelling.js';
 import { isNumber } from './text/words.js';
 
 const MAX_NAME_COUNT = 24;
@@ -14,23 +14,13 @@ const MAX_MATCH_COUNT = 20;
 /** Without "v.", the words may be a topic such as "income tax", so few titles precede the ranked results. */
 const MAX_UNCERTAIN_MATCH_COUNT = 3;
 const MIN_NAME_LENGTH = 3;
-const MIN_LENGTH_FOR_ONE_EDIT = 4;
-const MIN_LENGTH_FOR_TWO_EDITS = 8;
-
-function isSpellingVariant(name: string, word: string): boolean {
-  const length = Math.max(name.length, word.length);
-  const maxEditCount = [MIN_LENGTH_FOR_ONE_EDIT, MIN_LENGTH_FOR_TWO_EDITS].filter((min) => length >= min).length;
-  return isWithinEditDistance(name, word, maxEditCount);
-}
 
 /** For each name, the words of titles that equal it or differ by a typo. */
 async function findSpellings(db: Database, names: string[]): Promise<string[][]> {
-  const longNames = names.filter((name) => name.length >= MIN_LENGTH_FOR_TWO_EDITS - 1);
-  const { rows } = await db.execute<{ word: string }>(sql`
-    select word from ${searchPartyWords} where deletion_variants && ${sql.param(names.flatMap(getDeletionVariants))}
-    union
-    select word from ${searchPartyWords} where word % any(${sql.param(longNames)})
-  `);
+  const rows = await db
+    .selectDistinct({ word: searchPartySpellings.word })
+    .from(searchPartySpellings)
+    .where(sql`${searchPartySpellings.deletionVariant} = any(${sql.param(names.flatMap(getDeletionVariants))})`);
   return names.map((name) => rows.map(({ word }) => word).filter((word) => isSpellingVariant(name, word)));
 }
 

@@ -58,8 +58,7 @@ function getQueryTokens(text: string): Token[] {
 }
 
 /** Parses any string. A pair of quotation marks is the only syntax; other punctuation separates words. */
-export function parseQuery(query: string): ParsedQuery {
-  const text = query.replace(/\s+/g, ' ');
+export function parseQuery(text: string): ParsedQuery {
   // A quoted citation is a citation, so that its other spellings match too.
   const isPhrase = (quotation: string): boolean => splitWords(removeCitations(quotation)).length > 0;
   const phrases = (text.match(PHRASE_PATTERN) ?? [])

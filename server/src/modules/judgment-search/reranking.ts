@@ -1,9 +1,8 @@
-import { sql } from 'drizzle-orm';
 import type { Database } from '../../db/client.js';
-import { searchDocuments, searchPostings } from '../../db/schema/judgment-search.js';
 import { getFrequencyWeight } from './bm25.js';
 import type { Search } from './matching.js';
-import { decodePositions, getPassageIndex, TITLE_PASSAGE_INDEX } from './positions.js';
+import { getPassageIndex, TITLE_PASSAGE_INDEX } from './positions.js';
+import { loadPostings, type DocumentPostings } from './postings.js';
 import type { WeightedTerm } from './terms.js';
 
 export interface ScoredDocument {
@@ -13,42 +12,22 @@ export interface ScoredDocument {
   passageIndexes: number[];
 }
 
-interface DocumentPostings {
-  wordCount: number;
-  byTermId: Map<number, { weight: number; positions: number[] }>;
-}
-
 type TermPair = [WeightedTerm, WeightedTerm];
 
-const MAX_SCORED_TERM_COUNT = 32;
+const MAX_SCORED_TERM_COUNT = 24;
 const MAX_SNIPPET_PASSAGE_COUNT = 8;
 /** A snippet may come from a passage with this fraction of the best passage's score. */
 const MIN_SNIPPET_SCORE_RATIO = 0.8;
 /** Leaves room for two stop words, as in "right to be heard". */
 const MAX_PAIR_DISTANCE = 3;
+/** A constant, so it lifts the leading cases on a short topic and hardly affects a long description. */
+const LANDMARK_SCORE = 2;
 const PAIR_WEIGHT = 0.5;
-const PASSAGE_WEIGHT = 0.5;
+const OPENING_WEIGHT = 0.5;
+/** A term that first occurs in this passage gets half of its opening score. */
+const OPENING_PASSAGE_COUNT = 8;
+/** BM25's k1 within a passage. It is low, so that distinct terms count for more than repetitions. */
 const PASSAGE_SATURATION = 0.5;
-
-async function loadPostings(
-  db: Database,
-  documentIds: number[],
-  terms: WeightedTerm[],
-): Promise<Map<number, DocumentPostings>> {
-  type Row = { documentId: number; wordCount: number; termId: number; weight: number; positions: Buffer };
-  const { rows } = await db.execute<Row>(sql`
-    select document_id as "documentId", word_count as "wordCount", term_id as "termId", weight, positions
-    from ${searchDocuments} document join ${searchPostings} posting on posting.document_id = document.id
-    where document.id = any(${sql.param(documentIds)}) and term_id = any(${sql.param(terms.map(({ id }) => id))})
-  `);
-  const documents = new Map<number, DocumentPostings>();
-  for (const { documentId, wordCount, termId, weight, positions } of rows) {
-    const document = documents.get(documentId) ?? { wordCount, byTermId: new Map() };
-    document.byTermId.set(termId, { weight, positions: decodePositions(positions) });
-    documents.set(documentId, document);
-  }
-  return documents;
-}
 
 /** The distinct pairs of `terms` that are adjacent in `queryTerms`. */
 function getTermPairs(queryTerms: string[], terms: WeightedTerm[]): TermPair[] {
@@ -89,43 +68,58 @@ function scorePairs({ byTermId, wordCount }: DocumentPostings, pairs: TermPair[]
   }, 0);
 }
 
-/** The passages of the text that have a term, best first. */
-function scorePassages({ byTermId }: DocumentPostings, terms: WeightedTerm[]): { index: number; score: number }[] {
-  const scores = new Map<number, number>();
+/** Favours early occurrences, because a judgment states its subject in its opening paragraphs. */
+function scoreOpening({ byTermId }: DocumentPostings, terms: WeightedTerm[]): number {
+  return terms.reduce((score, term) => {
+    const firstPassageIndex = getPassageIndex(byTermId.get(term.id)?.positions[0] ?? Infinity);
+    return score + term.weight / (1 + firstPassageIndex / OPENING_PASSAGE_COUNT);
+  }, 0);
+}
+
+/** The score of each passage of the text, by passage index. */
+function scorePassages({ byTermId }: DocumentPostings, terms: WeightedTerm[]): Float64Array {
+  const lastPosition = Math.max(0, ...Array.from(byTermId.values(), ({ positions }) => positions.at(-1) ?? 0));
+  const scores = new Float64Array(getPassageIndex(lastPosition) + 1);
   for (const term of terms) {
-    const frequencies = new Map<number, number>();
-    for (const position of byTermId.get(term.id)?.positions ?? []) {
-      const index = getPassageIndex(position);
-      frequencies.set(index, (frequencies.get(index) ?? 0) + 1);
-    }
-    for (const [index, frequency] of frequencies) {
-      scores.set(index, (scores.get(index) ?? 0) + (term.weight * frequency) / (frequency + PASSAGE_SATURATION));
-    }
+    const indexes = byTermId.get(term.id)?.positions.map(getPassageIndex) ?? [];
+    let frequency = 0;
+    indexes.forEach((index, offset) => {
+      frequency += 1;
+      if (indexes[offset + 1] !== index) {
+        scores[index] = (scores[index] ?? 0) + (term.weight * frequency) / (frequency + PASSAGE_SATURATION);
+        frequency = 0;
+      }
+    });
   }
-  scores.delete(TITLE_PASSAGE_INDEX);
-  return Array.from(scores, ([index, score]) => ({ index, score })).sort(
-    (first, second) => second.score - first.score || first.index - second.index,
-  );
+  scores[TITLE_PASSAGE_INDEX] = 0;
+  return scores;
+}
+
+function getSnippetPassageIndexes(scores: Float64Array, bestScore: number): number[] {
+  const getScore = (index: number): number => scores[index] ?? 0;
+  return [...scores.keys()]
+    .filter((index) => getScore(index) > MIN_SNIPPET_SCORE_RATIO * bestScore)
+    .sort((first, second) => getScore(second) - getScore(first))
+    .slice(0, MAX_SNIPPET_PASSAGE_COUNT);
 }
 
 /**
- * Scores documents from their word positions: BM25 of the terms, BM25 of adjacent pairs of terms, and the best
- * passage. The result has the order of `documentIds`.
+ * Scores documents from their word positions: BM25 of the terms, BM25 of adjacent pairs of terms, the best
+ * passage, the opening and the landmark flag. The result has the order of `documentIds`.
  */
 export async function scoreDocuments(db: Database, search: Search, documentIds: number[]): Promise<ScoredDocument[]> {
   const terms = search.terms.slice(0, MAX_SCORED_TERM_COUNT);
   const pairs = getTermPairs(search.query.terms, terms);
-  const postingsByDocumentId = await loadPostings(db, documentIds, terms);
-  return documentIds.map((id) => {
-    const postings = postingsByDocumentId.get(id) ?? { wordCount: 0, byTermId: new Map() };
-    const passages = scorePassages(postings, terms).slice(0, MAX_SNIPPET_PASSAGE_COUNT);
-    const passageScore = passages[0]?.score ?? 0;
-    return {
-      id,
-      score: scoreTerms(postings, terms) + PAIR_WEIGHT * scorePairs(postings, pairs) + PASSAGE_WEIGHT * passageScore,
-      passageIndexes: passages
-        .filter(({ score }) => score >= MIN_SNIPPET_SCORE_RATIO * passageScore)
-        .map(({ index }) => index),
-    };
+  const documents = await loadPostings(db, documentIds, terms);
+  return documents.map((postings) => {
+    const passageScores = scorePassages(postings, terms);
+    const bestPassageScore = passageScores.reduce((best, score) => Math.max(best, score));
+    const score =
+      scoreTerms(postings, terms) +
+      bestPassageScore +
+      PAIR_WEIGHT * scorePairs(postings, pairs) +
+      OPENING_WEIGHT * scoreOpening(postings, terms) +
+      (postings.isLandmark ? LANDMARK_SCORE : 0);
+    return { id: postings.id, score, passageIndexes: getSnippetPassageIndexes(passageScores, bestPassageScore) };
   });
 }

@@ -66,7 +66,7 @@ function buildSnippet({ text, start, end, ...paragraph }: SnippetSource, highlig
 
 /** The result cards of `documents`, in order. The text of a locked judgment never leaves the database. */
 export async function loadResults(
-  { db, clock }: Context,
+  { db, clock }: Pick<Context, 'db' | 'clock'>,
   viewerId: string,
   { query, terms }: Search,
   documents: ScoredDocument[],

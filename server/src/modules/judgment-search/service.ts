@@ -38,7 +38,7 @@ async function rankPage(
 }
 
 export async function searchJudgments(
-  context: Context,
+  context: Pick<Context, 'db' | 'clock'>,
   viewerId: string,
   request: JudgmentSearchQuery,
 ): Promise<JudgmentSearchPage> {

@@ -21,7 +21,7 @@ const LEADING_CONTEXT_LENGTH = 30;
 /** Exceeds the IDF of any term. */
 const PHRASE_WEIGHT = 100;
 /** Highlighting the common words of a long description would cover the whole snippet. */
-const MAX_HIGHLIGHTED_TERM_COUNT = 32;
+const MAX_HIGHLIGHTED_TERM_COUNT = 24;
 const ELLIPSIS = '…';
 
 export function getHighlighting({ phrases, unquotedTerms }: ParsedQuery, terms: WeightedTerm[]): Highlighting {

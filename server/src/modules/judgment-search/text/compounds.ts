@@ -9,8 +9,9 @@ export interface Compound extends TextRange {
 }
 
 /** A letter after a space is a suffix, unless it is the article "a" or starts an abbreviation such as `C.P.C.`. */
-const SPACED_SUFFIX = String.raw` (?:[A-Hb-h](?!\.\s?[A-Za-z]\b)|a(?=\s*(?:$|[(),;]|(?:of|and|ipc|IPC)\b)))`;
-const SUFFIX = String.raw`(?:(?:\s?[-–]\s?(?:[A-Z]{1,4}|[a-z])|(?!st|nd|rd|th)[A-Za-z]{1,4}|${SPACED_SUFFIX})\b)`;
+const SPACED_SUFFIX = String.raw`\s(?:[A-Hb-h](?!\.\s?[A-Za-z]\b)|a(?=\s*(?:$|[(),;]|(?:of|and|ipc|IPC)\b)))`;
+const NON_SUFFIX = String.raw`(?:st|nd|rd|th|\s?[-–]?\s?(?:ipc|IPC|cr?pc|C[Rr]?PC))\b`;
+const SUFFIX = String.raw`(?:(?!${NON_SUFFIX})(?:\s?[-–]\s?(?:[A-Z]{1,4}|[a-z])|[A-Za-z]{1,4}|${SPACED_SUFFIX})\b)`;
 const CLAUSE = String.raw`\s?\(\s?(?:\d{1,2}(?:-?[A-Za-z])?|[A-Za-z]{1,2}|[ivx]{3,5})\s?\)`;
 const PROVISION_PATTERN = new RegExp(String.raw`\b(\d{1,3})(${SUFFIX})?((?:${CLAUSE}){0,4})`, 'g');
 const DOTTED_ACRONYM_PATTERN = /\b(?:cr|[a-z])(?:\. ?[a-z]\b){1,5}/gi;

@@ -1,11 +1,31 @@
-/** `word` and each result of deleting one of its characters. */
+const MIN_LENGTH_FOR_ONE_EDIT = 4;
+const MIN_LENGTH_FOR_TWO_EDITS = 8;
+/** Bounds the number of variants of a long word. */
+const VARIANT_PREFIX_LENGTH = 8;
+
+function getMaxEditCount(wordLength: number): number {
+  return [MIN_LENGTH_FOR_ONE_EDIT, MIN_LENGTH_FOR_TWO_EDITS].filter((minLength) => wordLength >= minLength).length;
+}
+
+function deleteCharacters(characters: string[], maxDeletionCount: number): string[] {
+  const shorterVariants =
+    maxDeletionCount > 0
+      ? characters.flatMap((_, index) => deleteCharacters(characters.toSpliced(index, 1), maxDeletionCount - 1))
+      : [];
+  return [characters.join(''), ...shorterVariants];
+}
+
+/** The lookup keys of the symmetric delete algorithm (SymSpell): two spelling variants share at least one. */
 export function getDeletionVariants(word: string): string[] {
-  const characters = [...word];
-  return [word, ...characters.map((_, index) => characters.toSpliced(index, 1).join(''))];
+  return [...new Set(deleteCharacters([...word].slice(0, VARIANT_PREFIX_LENGTH), getMaxEditCount(word.length)))];
+}
+
+export function isSpellingVariant(first: string, second: string): boolean {
+  return isWithinEditDistance(first, second, getMaxEditCount(Math.max(first.length, second.length)));
 }
 
 /** Whether at most `maxEditCount` insertions, deletions, substitutions or transpositions make the words equal. */
-export function isWithinEditDistance(first: string, second: string, maxEditCount: number): boolean {
+function isWithinEditDistance(first: string, second: string, maxEditCount: number): boolean {
   if (first === second) {
     return true;
   }
