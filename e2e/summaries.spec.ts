@@ -26,7 +26,7 @@ function insertSummary(server: TestServer, summary: object | null) {
 }
 
 test('acceptance 7: a download shows its text and summary with no network', async ({ page, server, createMember }) => {
-  await insertSummary(server, SUMMARY);
+  await server.runCommand('generate-summaries');
   await openApp(page, await createMember(), judgment.path);
   await downloadJudgment(page);
 
