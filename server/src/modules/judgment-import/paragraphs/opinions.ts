@@ -3,7 +3,7 @@ import { splitAtMissingNumbers } from './inline-numbers.js';
 import { countCharacters, isProse, type Line } from './lines.js';
 import { findMarkers, type Marker } from './markers.js';
 import { selectParagraphMarkers } from './numbering.js';
-import { findOpinionHeadings, parseStandaloneHeading, type OpinionHeading } from './opinion-headings.js';
+import { findOpinionHeadings, type OpinionHeading } from './opinion-headings.js';
 
 export interface Opinion {
   title: string | null;
