@@ -42,10 +42,7 @@ export function buildApplicationReviewerCondition(viewerId: SqlValue<string>): S
 
 /** A condition on `applications` joined with `jobs`: `viewerId` is the applicant or a reviewer. */
 export function buildApplicationVisibilityCondition(viewerId: SqlValue<string>): SQL<boolean> {
-  return sql`(
-    (${applications.applicantId} = ${viewerId} and ${buildJobVisibilityCondition(viewerId)})
-    or ${buildApplicationReviewerCondition(viewerId)}
-  )`;
+  return sql`(${applications.applicantId} = ${viewerId} or ${buildApplicationReviewerCondition(viewerId)})`;
 }
 
 export function buildCvUploadCondition(viewerId: SqlValue<string>, uploadId: SqlValue<string>): SQL<boolean> {

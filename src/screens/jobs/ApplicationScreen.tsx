@@ -23,6 +23,7 @@ import type { ScreenProps } from '../../types/navigation/root';
 import { formatPastDay } from '../../utils/jobDates';
 import { ApplicationProgress } from './ApplicationProgress';
 import { ReviewBar } from './ReviewBar';
+import { UnavailableJobHeading } from './UnavailableJobHeading';
 import { WithdrawButton } from './WithdrawButton';
 
 const ApplicantSummary: FC<{ application: Application }> = ({ application: { applicant, status, createdAt } }) => (
@@ -42,9 +43,15 @@ const ApplicationContent: FC<{ application: Application }> = ({ application: { c
   return (
     <>
       <Section title="Job">
-        <TouchableCard label={job.title} onPress={() => pushScreen('JobDetail', { jobId: job.id })}>
-          <JobHeading job={job} />
-        </TouchableCard>
+        {job ? (
+          <TouchableCard label={job.title} onPress={() => pushScreen('JobDetail', { jobId: job.id })}>
+            <JobHeading job={job} />
+          </TouchableCard>
+        ) : (
+          <Card>
+            <UnavailableJobHeading />
+          </Card>
+        )}
       </Section>
       {cv && (
         <Section title="CV">

@@ -14,17 +14,19 @@ import type { SentApplication } from '../../services/api';
 import type { ScreenProps } from '../../types/navigation/root';
 import { joinDetails } from '../../utils/format';
 import { formatPastDay } from '../../utils/jobDates';
+import { UNAVAILABLE_JOB_TITLE, UnavailableJobHeading } from './UnavailableJobHeading';
 
 const ApplicationCard: FC<{ application: SentApplication }> = ({ application: { id, job, status, createdAt } }) => {
   const pushScreen = usePushScreen();
   const statusTag = APPLICATION_STATUS_TAGS[status];
+  const jobLabel = job ? `${job.title}, ${getEmployerName(job)}` : UNAVAILABLE_JOB_TITLE;
   return (
     <TouchableCard
-      label={`${job.title}, ${getEmployerName(job)}, ${statusTag.label}`}
+      label={`${jobLabel}, ${statusTag.label}`}
       onPress={() => pushScreen('Application', { applicationId: id })}
     >
-      <JobHeading job={job} />
-      <StatusLine text={joinDetails(`Applied ${formatPastDay(createdAt)}`, !job.isOpen && 'Job closed')}>
+      {job ? <JobHeading job={job} /> : <UnavailableJobHeading />}
+      <StatusLine text={joinDetails(`Applied ${formatPastDay(createdAt)}`, job?.isOpen === false && 'Job closed')}>
         <Tag {...statusTag} />
       </StatusLine>
     </TouchableCard>

@@ -35,6 +35,16 @@ const receivedApplicationSelection = {
   note: applications.note,
 };
 
+const jobSelection = {
+  job: jobSummarySelection,
+  isJobVisible: buildJobVisibilityCondition(viewerIdPlaceholder),
+};
+
+/** An applicant keeps an application to a hidden job, without the job, so that they can still withdraw it. */
+function omitHiddenJob<Row extends SentApplication & { isJobVisible: boolean }>(row: Row): Row {
+  return row.isJobVisible ? row : { ...row, job: null };
+}
+
 const jobJoinCondition = eq(jobs.id, applications.jobId);
 const isBeforeCursor = buildBeforeCursorCondition(applications.createdAt, applications.id);
 
@@ -42,7 +52,7 @@ const getApplicationQuery = definePreparedQuery((db) =>
   db
     .select({
       ...receivedApplicationSelection,
-      job: jobSummarySelection,
+      ...jobSelection,
       cv: selectAttachment<Application['cv']>(applications.cvUploadId, applications.createdAt),
     })
     .from(applications)
@@ -58,16 +68,10 @@ const getApplicationQuery = definePreparedQuery((db) =>
 
 const getOwnApplicationsQuery = definePreparedQuery((db) =>
   db
-    .select({ ...progressSelection, job: jobSummarySelection })
+    .select({ ...progressSelection, ...jobSelection })
     .from(applications)
     .innerJoin(jobs, jobJoinCondition)
-    .where(
-      and(
-        eq(applications.applicantId, viewerIdPlaceholder),
-        isBeforeCursor,
-        buildJobVisibilityCondition(viewerIdPlaceholder),
-      ),
-    )
+    .where(and(eq(applications.applicantId, viewerIdPlaceholder), isBeforeCursor))
     .orderBy(desc(applications.createdAt), desc(applications.id))
     .limit(rowLimitPlaceholder)
     .prepare('list_own_applications'),
@@ -97,7 +101,7 @@ export async function getApplication(
   applicationId: string,
 ): Promise<Application> {
   const [application] = await getApplicationQuery(db).execute({ viewerId, applicationId, now: clock.getNow() });
-  return requireFound(application, 'Application');
+  return omitHiddenJob(requireFound(application, 'Application'));
 }
 
 export async function listOwnApplications(
@@ -106,7 +110,7 @@ export async function listOwnApplications(
   page: PageQuery,
 ): Promise<Page<SentApplication>> {
   const rows = await getOwnApplicationsQuery(db).execute({ viewerId, now: clock.getNow(), ...getPageParameters(page) });
-  return buildNewestFirstPage(rows, page.limit);
+  return buildNewestFirstPage(rows.map(omitHiddenJob), page.limit);
 }
 
 export async function listJobApplications(

@@ -12,14 +12,16 @@ const progressSchema = z.object({
   statusChangedAt: z.date(),
 });
 
-const sentApplicationSchema = progressSchema.extend({ job: jobSummarySchema }).meta({ id: 'SentApplication' });
+const appliedJobSchema = jobSummarySchema.nullable().describe('Null when the job is hidden from the applicant');
+
+const sentApplicationSchema = progressSchema.extend({ job: appliedJobSchema }).meta({ id: 'SentApplication' });
 
 const receivedApplicationSchema = progressSchema
   .extend({ applicant: memberSummarySchema, note: z.string().describe('Empty after withdrawal') })
   .meta({ id: 'ReceivedApplication' });
 
 export const applicationSchema = receivedApplicationSchema
-  .extend({ job: jobSummarySchema, cv: attachmentSchema.nullable().describe('Null after withdrawal') })
+  .extend({ job: appliedJobSchema, cv: attachmentSchema.nullable().describe('Null after withdrawal') })
   .meta({ id: 'Application' });
 
 export const sentApplicationPageSchema = createPageSchema(sentApplicationSchema).meta({ id: 'SentApplicationPage' });
