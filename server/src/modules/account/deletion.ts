@@ -1,21 +1,15 @@
 import { and, eq, isNotNull, isNull, not, sql } from 'drizzle-orm';
 import type { Context } from '../../context.js';
-import { threadMembers } from '../../db/schema/messages.js';
 import { questions } from '../../db/schema/questions.js';
 import { users } from '../../db/schema/users.js';
 import { revokeUserSessions } from '../auth/sessions.js';
+import { emitAvailabilityChange } from '../messages/peers.js';
 
 /** Ends the member's sign-ins and hides their content. `purgeDeletedAccounts` removes the rows. */
 export async function deleteAccount(context: Context, userId: string): Promise<void> {
   await context.db.update(users).set({ deletedAt: context.clock.getNow() }).where(eq(users.id, userId));
   await revokeUserSessions(context, userId);
-  const correspondents = await context.db
-    .select({ id: threadMembers.userId })
-    .from(threadMembers)
-    .where(eq(threadMembers.peerId, userId));
-  for (const { id } of correspondents) {
-    context.realtime.emitToUser(id, 'relationship:changed', { memberId: userId });
-  }
+  await emitAvailabilityChange(context, userId);
 }
 
 /** Foreign keys delete the member's rows, and triggers correct other members' counts and reputation. */

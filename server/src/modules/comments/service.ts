@@ -19,7 +19,7 @@ import {
 } from '../../utils/pagination.js';
 import { addCitationLinks } from '../citations/links.js';
 import { selectMemberSummary } from '../members/summary.js';
-import { createNotification } from '../notifications/create.js';
+import { createNotification, emitInboxChange } from '../notifications/create.js';
 import { rethrowDeletedPostError } from '../posts/deleted-post-error.js';
 import { buildLinkedPage } from '../posts/selection.js';
 import { requireVisiblePost } from '../posts/service.js';
@@ -108,8 +108,14 @@ export async function createComment(
 }
 
 /** Deletes the comment with no permission check. */
-export async function removeComment({ db }: Context, commentId: string): Promise<void> {
-  await db.delete(comments).where(eq(comments.id, commentId));
+export async function removeComment(context: Context, commentId: string): Promise<void> {
+  const [comment] = await context.db
+    .delete(comments)
+    .where(eq(comments.id, commentId))
+    .returning({ postAuthorId: buildSubquery<string>(sql`select author_id from posts where id = ${comments.postId}`) });
+  if (comment) {
+    emitInboxChange(context, comment.postAuthorId);
+  }
 }
 
 export async function deleteComment(context: Context, userId: string, commentId: string): Promise<void> {

@@ -14,6 +14,7 @@ import {
 } from '../../utils/pagination.js';
 import { revokeUserSessions } from '../auth/sessions.js';
 import { selectMemberSummary } from '../members/summary.js';
+import { emitAvailabilityChange } from '../messages/peers.js';
 import { createNotification } from '../notifications/create.js';
 import { revokeVerification } from '../verification/revoke.js';
 import type { ModerationActionBody, Suspension } from './schemas.js';
@@ -50,6 +51,8 @@ export async function applyModerationAction(
   }
   if (action === 'revoke_badge') {
     await createNotification(context, { recipientId: memberId, kind: 'badge_revoked', detail: reason });
+  } else {
+    await emitAvailabilityChange(context, memberId);
   }
 }
 

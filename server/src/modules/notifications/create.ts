@@ -1,15 +1,12 @@
 import { hash } from 'node:crypto';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
-import pg from 'pg';
 import { buildMemberVisibilityCondition } from '../../authorization/members.js';
 import type { Context } from '../../context.js';
 import { definePreparedQuery } from '../../db/queries.js';
 import { notifications, type NotificationKind } from '../../db/schema/notifications.js';
 import { users } from '../../db/schema/users.js';
-import { unwrapQueryError } from '../../utils/errors.js';
+import { isForeignKeyViolation } from '../../utils/errors.js';
 import type { NotificationEvent } from './schemas.js';
-
-const FOREIGN_KEY_VIOLATION = '23503';
 
 const REFERENCE_FIELDS = [
   'actorId',
@@ -89,8 +86,7 @@ function buildDeduplicationKey(fields: NotificationFields): string | null {
 
 /** The subject may be deleted between the caller's commit and the insert, which leaves nothing to announce. */
 function handleInsertError(error: unknown): NotificationEvent[] {
-  const cause = unwrapQueryError(error);
-  if (cause instanceof pg.DatabaseError && cause.code === FOREIGN_KEY_VIOLATION) {
+  if (isForeignKeyViolation(error)) {
     return [];
   }
   throw error;
@@ -115,10 +111,15 @@ export async function createNotification({ db, clock, realtime }: Context, field
   }
 }
 
-/** Deletes the notification of an undone action. `fields` holds the same ids as in `createNotification`. */
-export async function deleteNotification({ db, realtime }: Context, fields: NotificationFields): Promise<void> {
-  const { recipientId } = fields;
-  await getDeleteQuery(db).execute({ recipientId, deduplicationKey: buildDeduplicationKey(fields) });
-  // Emitted even when no row matched: deleting the subject has then removed the notification by cascade.
+/** Makes the devices of `recipientId` reload their badges. Call it when a cascade may have deleted a notification. */
+export function emitInboxChange({ realtime }: Context, recipientId: string): void {
   realtime.emitToUser(recipientId, 'notifications:changed', {});
+}
+
+/** Deletes the notification of an undone action. `fields` holds the same ids as in `createNotification`. */
+export async function deleteNotification(context: Context, fields: NotificationFields): Promise<void> {
+  const { recipientId } = fields;
+  await getDeleteQuery(context.db).execute({ recipientId, deduplicationKey: buildDeduplicationKey(fields) });
+  // Emitted even when no row matched: deleting the subject has then removed the notification by cascade.
+  emitInboxChange(context, recipientId);
 }

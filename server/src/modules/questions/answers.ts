@@ -7,7 +7,7 @@ import { answers } from '../../db/schema/questions.js';
 import { ApiError, requireFound } from '../../utils/errors.js';
 import { recordMentions } from '../citations/mentions.js';
 import { assertParagraphReadable } from '../citations/quotes.js';
-import { createNotification } from '../notifications/create.js';
+import { createNotification, emitInboxChange } from '../notifications/create.js';
 import { lockQuestion } from './locks.js';
 import type { AnswerBody, CreateAnswerBody, CreatedId } from './schemas.js';
 
@@ -86,12 +86,16 @@ export async function updateAnswer(
 }
 
 /** Deletes the answer with its votes and reputation, if it meets `condition`. */
-export function removeAnswer({ db }: Context, answerId: string, condition?: SQL): Promise<void> {
-  return db.transaction(async (transaction) => {
+export async function removeAnswer(context: Context, answerId: string, condition?: SQL): Promise<void> {
+  const askerId = await context.db.transaction(async (transaction) => {
     const { questionId } = await requireAnswer(transaction, answerId, condition);
-    await lockQuestion(transaction, questionId);
+    const question = await lockQuestion(transaction, questionId);
     await transaction.delete(answers).where(eq(answers.id, answerId));
+    return question.authorId;
   });
+  if (askerId) {
+    emitInboxChange(context, askerId);
+  }
 }
 
 export function deleteOwnAnswer(context: Context, authorId: string, answerId: string): Promise<void> {
