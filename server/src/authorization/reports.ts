@@ -1,12 +1,21 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { SqlValue } from '../db/queries.js';
 import { reports } from '../db/schema/moderation.js';
+import { buildFirmAdminCondition } from './firms.js';
 import { buildStaffCondition } from './members.js';
 
-/** Staff review neither a report about themselves nor the content of a deleted account. */
+/** The firm that is, or that published, the target of a `reports` row. */
+const reportedFirmId = sql`coalesce(
+  ${reports.firmId},
+  (select reported_job.firm_id from jobs reported_job where reported_job.id = ${reports.jobId}),
+  (select reported_post.firm_id from posts reported_post where reported_post.id = ${reports.postId})
+)`;
+
+/** Staff review no report about themselves, a firm that they administer or the content of a deleted account. */
 export function buildReportReviewCondition(staffId: SqlValue<string>): SQL<boolean> {
   return sql`(
     ${reports.authorId} is distinct from ${staffId}
+    and not ${buildFirmAdminCondition(staffId, reportedFirmId)}
     and not exists (
       select from users party where party.id in (${reports.authorId}, ${reports.reporterId}) and party.deleted_at is not null
     )

@@ -1,7 +1,7 @@
 import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { buildFirmVisibilityCondition } from '../../authorization/firms.js';
-import { buildJobVisibilityCondition } from '../../authorization/jobs.js';
+import { buildJobManagerCondition, buildJobVisibilityCondition } from '../../authorization/jobs.js';
 import { buildMemberVisibilityCondition } from '../../authorization/members.js';
 import { buildMessageVisibilityCondition } from '../../authorization/messages.js';
 import { buildCommentVisibilityCondition, buildPostVisibilityCondition } from '../../authorization/posts.js';
@@ -29,6 +29,11 @@ const selectFirstAdminId = (firmId: SQLWrapper): SQL =>
   buildSubquery(
     sql`select user_id from firm_members where firm_members.firm_id = ${firmId} and is_admin order by firm_members.created_at limit 1`,
   );
+
+/** The poster answers for a firm's job only while they are an admin of that firm. */
+const jobAuthorId = buildSubquery(sql`
+  case when ${buildJobManagerCondition(jobs.posterId)} then ${jobs.posterId} else ${selectFirstAdminId(jobs.firmId)} end
+`);
 
 const TARGETS: Record<ReportTargetType, ReportTarget> = {
   member: {
@@ -75,7 +80,7 @@ const TARGETS: Record<ReportTargetType, ReportTarget> = {
   },
   job: {
     table: jobs,
-    authorId: jobs.posterId,
+    authorId: jobAuthorId,
     textColumns: [jobs.title, jobs.pay, jobs.description],
     buildVisibilityCondition: buildJobVisibilityCondition,
   },
