@@ -1,11 +1,12 @@
 import { useQuery, type FetchQueryOptions, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { api, type CitingJudgment, type DiscussionItem, type Judgment } from '../services/api';
 import { isDownloadLocked, useDownload } from '../stores/downloadsStore';
 import { useIsOffline } from '../stores/networkStore';
 import { accountQueryKey, useAccount } from './account';
 import { refreshDownload, useDownloadContentQuery } from './judgmentText';
 import { usePaginatedQuery, type PaginatedQuery } from './pagination';
+import { planQueryKey } from './plan';
 import { queryClient } from './queryClient';
 
 export const judgmentsQueryKey = ['judgments'];
@@ -77,7 +78,16 @@ export function useDiscussionQuery(judgmentId: string): PaginatedQuery<Discussio
 /** Refetches everything that shows a lock when the server reports another plan. */
 export function useLibraryLockSync(): void {
   const { isPro } = useAccount();
+  const previousIsPro = useRef(isPro);
   useEffect(() => {
-    void queryClient.invalidateQueries({ queryKey: judgmentsQueryKey }, { cancelRefetch: false });
+    if (isPro === previousIsPro.current) {
+      return;
+    }
+    previousIsPro.current = isPro;
+    for (const queryKey of [judgmentsQueryKey, planQueryKey, ['posts'], ['questions']]) {
+      void queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
+    }
+    // A refetch of a history loads only new changes, so the quotes in it would keep their previous lock.
+    void queryClient.resetQueries({ queryKey: ['messages', 'history'] });
   }, [isPro]);
 }

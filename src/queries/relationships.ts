@@ -78,5 +78,9 @@ export function useBlockMutation(): Mutation<{ memberId: string; isBlocked: bool
 }
 
 export function useRelationshipSync(): void {
-  useSocketEvent('relationship:changed', invalidateRelationships);
+  useSocketEvent('connect', invalidateRelationships);
+  useSocketEvent('relationship:changed', () => {
+    invalidateRelationships();
+    invalidatePosts();
+  });
 }

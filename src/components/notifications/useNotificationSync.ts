@@ -23,8 +23,11 @@ const APPLICATION_QUERY_KEYS = [['applications'], ['jobs']];
 
 /** The queries that each kind of notification makes out of date. */
 const AFFECTED_QUERY_KEYS: Partial<Record<NotificationKind, QueryKey[]>> = {
-  connection_accepted: [['posts']],
   member_followed: [profilesQueryKey, memberListsQueryKey],
+  post_commented: [
+    ['posts', 'comments'],
+    ['posts', 'detail'],
+  ],
   question_answered: [['questions'], ['answers']],
   answer_accepted: [['questions'], ['answers'], profilesQueryKey],
   firm_invitation: [['firms']],
@@ -38,6 +41,7 @@ const AFFECTED_QUERY_KEYS: Partial<Record<NotificationKind, QueryKey[]>> = {
   verification_approved: BADGE_QUERY_KEYS,
   verification_rejected: BADGE_QUERY_KEYS,
   badge_revoked: BADGE_QUERY_KEYS,
+  content_removed: [['posts'], ['questions'], ['answers'], ['firms'], ['jobs']],
 };
 
 async function raiseLocalNotification(notificationId: string): Promise<void> {

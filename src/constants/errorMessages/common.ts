@@ -2,6 +2,8 @@ export const COMMON_ERROR_MESSAGES = {
   offline: "You're offline. This needs a connection.",
   network_error: "Couldn't reach Pilcrow.",
   timeout: 'Pilcrow took too long to answer.',
+  database_unavailable: 'Pilcrow is unavailable for a moment. Try again shortly.',
+  blob_store_unavailable: 'Files are unavailable for a moment. Try again shortly.',
   not_found: 'This is no longer available.',
   forbidden: "You don't have permission to do that.",
   rate_limited: "You're going a little fast. Try again in a minute.",
