@@ -1,17 +1,13 @@
 import { buildPassages, type Passage } from '../src/modules/summaries/document.js';
 import { ROLES } from '../src/modules/summaries/model.js';
-import {
-  extractPassageFeatures,
-  extractRoleFeatures,
-  extractSentenceFeatures,
-} from '../src/modules/summaries/word-features.js';
+import { extractPassageFeatures, extractRoleFeatures } from '../src/modules/summaries/word-features.js';
 import type { Report, RoleDocument } from './datasets.js';
 import type { Example } from './optimizers.js';
 
 export interface LabelledReport {
   passages: Passage[];
-  passageExamples: Example<Uint32Array>[];
-  holdingExamples: Example<Uint32Array>[];
+  passageExamples: Example[];
+  holdingExamples: Example[];
 }
 
 /** A headnote repeats a sentence when it contains this fraction of the sentence's word triples. */
@@ -45,13 +41,13 @@ export function labelReport({ rows, keyIndexes, headnote }: Report): LabelledRep
     holdingExamples: passages
       .flatMap(({ sentences }) => sentences)
       .map((sentence) => ({
-        features: extractSentenceFeatures(sentence),
+        features: sentence.features,
         label: Number(keyIndexes.includes(sentence.paragraphIndex) && isInHeadnote(sentence.text)),
       })),
   };
 }
 
-export function buildRoleExamples(document: RoleDocument): Example<Uint32Array>[] {
+export function buildRoleExamples(document: RoleDocument): Example[] {
   return buildPassages(document.rows)
     .flatMap(({ sentences }) => sentences)
     .map((sentence, index, sentences) => ({

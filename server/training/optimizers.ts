@@ -10,8 +10,8 @@ import {
   type Ranker,
 } from '../src/modules/summaries/model.js';
 
-export interface Example<Features> {
-  features: Features;
+export interface Example {
+  features: number[];
   label: number;
 }
 
@@ -56,7 +56,7 @@ interface ClassifierOptions {
 const BIAS_RATE_FRACTION = 0.05;
 
 export function trainClassifier(
-  examples: Example<Uint32Array>[],
+  examples: Example[],
   { classCount, bucketCount, epochCount, learningRate }: ClassifierOptions,
 ): Classifier {
   const classifier = {
@@ -79,7 +79,7 @@ export function trainClassifier(
 
 const NETWORK_OPTIONS = { networkCount: 4, hiddenCount: 12, epochCount: 10, learningRate: 0.01, weightDecay: 0.002 };
 
-function trainNetwork(examples: Example<number[]>[], seed: number): Network {
+function trainNetwork(examples: Example[], seed: number): Network {
   const { hiddenCount, epochCount, learningRate, weightDecay } = NETWORK_OPTIONS;
   const getRandom = createRandom(seed);
   const createWeights = (length: number): number[] =>
@@ -107,7 +107,7 @@ function trainNetwork(examples: Example<number[]>[], seed: number): Network {
   return network;
 }
 
-export function trainRanker(examples: Example<number[]>[]): Ranker {
+export function trainRanker(examples: Example[]): Ranker {
   const columns = examples[0]!.features.map((_value, index) => examples.map(({ features }) => features[index]!));
   const means = columns.map(computeMean);
   const deviations = columns.map(

@@ -22,7 +22,7 @@ const WEIGHTS_URL = new URL('../src/modules/summaries/weights.json', import.meta
 const ROLE_SOURCE_WEIGHTS: Record<string, number> = { 'law-ai-2019': 2, 'marro-in': 2, 'marro-uk': 1 };
 
 /** The ranker examples of one judgment. */
-type JudgmentExamples = Example<number[]>[];
+type JudgmentExamples = Example[];
 
 function trainRoleClassifier(dataDirectory: string): Classifier {
   const examples = readRoleDocuments(dataDirectory, 'train').flatMap((document) =>

@@ -1,4 +1,5 @@
 import { CUES } from './cues.js';
+import { deduplicateHashes, hashText, hashWordPairs, hashWords } from './hashing.js';
 import { findDissents, type JudgmentRow } from './opinions.js';
 import { splitSentences, type Sentence } from './sentences.js';
 
@@ -8,6 +9,8 @@ export interface DocumentSentence extends Sentence {
   paragraphIndex: number;
   wordHashes: number[];
   cues: CueName[];
+  /** The distinct hashes of the words, word pairs and cues. */
+  features: number[];
 }
 
 /** A numbered paragraph, with its continuation rows. */
@@ -18,23 +21,12 @@ export interface Passage {
 
 export const CUE_NAMES = Object.keys(CUES) as CueName[];
 
-/** 32-bit FNV-1a. The committed weights depend on this exact function. */
-export function hashText(text: string): number {
-  let hash = 0x811c9dc5;
-  for (let index = 0; index < text.length; index++) {
-    hash = Math.imul(hash ^ text.charCodeAt(index), 0x01000193);
-  }
-  return hash;
-}
-
-/** The training reports lack every occurrence of "judgment" and "order", so no feature may contain them. */
-function hashWords(text: string): number[] {
-  const words = text
-    .toLowerCase()
-    .replace(/judgment|order/g, '')
-    .replace(/\d+/g, '0')
-    .match(/[\p{L}\p{M}]+|0/gu);
-  return words?.map(hashText) ?? [];
+function analyzeSentence({ text, isQuoted }: Sentence, paragraphIndex: number): DocumentSentence {
+  const wordHashes = hashWords(text);
+  const cues = CUE_NAMES.filter((name) => CUES[name].test(text));
+  const cueHashes = [...cues, `quoted ${isQuoted}`].map((name) => hashText(`cue ${name}`));
+  const features = deduplicateHashes(wordHashes.concat(hashWordPairs(wordHashes), cueHashes));
+  return { text, isQuoted, paragraphIndex, wordHashes, cues, features };
 }
 
 /** The body of the judgment, without headnote, front matter, footnotes or dissents. */
@@ -45,12 +37,7 @@ export function buildPassages(rows: JudgmentRow[]): Passage[] {
     if (row.kind !== 'body' || dissents.includes(row.opinionIndex)) {
       continue;
     }
-    const sentences = splitSentences(row.text).map((sentence) => ({
-      ...sentence,
-      paragraphIndex,
-      wordHashes: hashWords(sentence.text),
-      cues: CUE_NAMES.filter((name) => CUES[name].test(sentence.text)),
-    }));
+    const sentences = splitSentences(row.text).map((sentence) => analyzeSentence(sentence, paragraphIndex));
     const previousPassage = passages.at(-1);
     if (row.isContinuation && previousPassage) {
       previousPassage.sentences.push(...sentences);

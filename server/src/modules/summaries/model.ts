@@ -46,13 +46,13 @@ export const computeSum = (values: number[]): number => values.reduce((sum, valu
 export const computeMean = (values: number[]): number => computeSum(values) / Math.max(values.length, 1);
 export const computeSigmoid = (logit: number): number => 1 / (1 + Math.exp(-logit));
 
-export const getFeatureValue = (features: Uint32Array): number => 1 / Math.sqrt(features.length + 1);
+export const getFeatureValue = (features: number[]): number => 1 / Math.sqrt(features.length + 1);
 
 export function getWeightOffset({ weights, classCount }: Classifier, featureHash: number): number {
   return (featureHash % (weights.length / classCount)) * classCount;
 }
 
-export function predictClasses(classifier: Classifier, features: Uint32Array): number[] {
+export function predictClasses(classifier: Classifier, features: number[]): number[] {
   const featureValue = getFeatureValue(features);
   const offsets = features.map((featureHash) => getWeightOffset(classifier, featureHash));
   const odds = classifier.biases.map((bias, classIndex) => {

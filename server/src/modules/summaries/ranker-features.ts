@@ -1,6 +1,7 @@
 import { CUE_NAMES, type DocumentSentence, type Passage } from './document.js';
+import { deduplicateHashes } from './hashing.js';
 import { computeMean, computeSum, predictClasses, ROLES, type Classifiers } from './model.js';
-import { extractPassageFeatures, extractRoleFeatures, extractSentenceFeatures } from './word-features.js';
+import { extractPassageFeatures, extractRoleFeatures } from './word-features.js';
 
 export interface ClassifiedSentence extends DocumentSentence {
   roleProbabilities: number[];
@@ -21,29 +22,34 @@ export function classifyPassages(classifiers: Classifiers, passages: Passage[]):
     sentences: passage.sentences.map((sentence) => ({
       ...sentence,
       roleProbabilities: predictClasses(classifiers.role, extractRoleFeatures(sentence, sentenceIndex++, allSentences)),
-      holdingProbability: predictClasses(classifiers.holding, extractSentenceFeatures(sentence))[1]!,
+      holdingProbability: predictClasses(classifiers.holding, sentence.features)[1]!,
     })),
   }));
 }
 
+interface WordStatistics {
+  passageCount: number;
+  weight: number;
+}
+
 /** For each passage, the TF-IDF cosine similarity of its words to those of the other passages, weighted by `weights`. */
 function computeCentralities(passages: Passage[], weights: number[]): number[] {
-  const wordSets = passages.map(({ sentences }) => [...new Set(sentences.flatMap(({ wordHashes }) => wordHashes))]);
-  const statistics = new Map<number, { passageCount: number; weight: number }>();
-  for (const [index, words] of wordSets.entries()) {
-    for (const word of words) {
-      const { passageCount = 0, weight = 0 } = statistics.get(word) ?? {};
-      statistics.set(word, { passageCount: passageCount + 1, weight: weight + weights[index]! });
-    }
-  }
-  const getRarity = (word: number): number => Math.log((passages.length + 1) / statistics.get(word)!.passageCount);
-  const centroidLength = Math.sqrt(
-    computeSum([...statistics].map(([word, { weight }]) => (weight * getRarity(word)) ** 2)),
+  const vocabulary = new Map<number, WordStatistics>();
+  const wordsByPassage = passages.map(({ sentences }, index) =>
+    deduplicateHashes(Array<number>().concat(...sentences.map(({ wordHashes }) => wordHashes))).map((wordHash) => {
+      const word = vocabulary.get(wordHash) ?? { passageCount: 0, weight: 0 };
+      word.passageCount += 1;
+      word.weight += weights[index]!;
+      vocabulary.set(wordHash, word);
+      return word;
+    }),
   );
-  return wordSets.map((words, index) => {
-    const product = computeSum(
-      words.map((word) => getRarity(word) ** 2 * (statistics.get(word)!.weight - weights[index]!)),
-    );
+  const getRarity = (word: WordStatistics): number => Math.log((passages.length + 1) / word.passageCount);
+  const centroidLength = Math.sqrt(
+    computeSum([...vocabulary.values()].map((word) => (word.weight * getRarity(word)) ** 2)),
+  );
+  return wordsByPassage.map((words, index) => {
+    const product = computeSum(words.map((word) => getRarity(word) ** 2 * (word.weight - weights[index]!)));
     return product / (centroidLength * Math.sqrt(computeSum(words.map((word) => getRarity(word) ** 2))) || 1);
   });
 }

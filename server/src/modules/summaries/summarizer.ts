@@ -12,6 +12,7 @@ import type { JudgmentRow } from './opinions.js';
 import { classifyPassages, extractRankerFeatures, type ClassifiedSentence } from './ranker-features.js';
 
 const MAX_RATIO_COUNT = 3;
+/** With the final order, and before any direction that accompanies it. */
 const MAX_HOLDING_COUNT = 4;
 const MIN_HOLDING_COUNT = 3;
 const RANKED_PARAGRAPH_COUNT = 5;
@@ -26,7 +27,7 @@ const CLOSING_SENTENCE_COUNT = 60;
 /** Within this many closing sentences, the first disposition is the main one. */
 const OPERATIVE_SENTENCE_COUNT = 6;
 
-const EXCLUDING_CUES: CueName[] = ['submission', 'lowerCourtView', 'issue', 'formality', 'disposition'];
+const EXCLUDING_CUES: CueName[] = ['submission', 'lowerCourtView', 'issue', 'formality'];
 
 interface Candidate extends ClassifiedSentence {
   /** The ranker's probability for the sentence's paragraph. */
@@ -50,7 +51,7 @@ function isOwnStatement({ text, cues, isQuoted, wordHashes: { length: wordCount 
     wordCount >= MIN_WORD_COUNT &&
     wordCount <= MAX_WORD_COUNT &&
     isCompleteSentence(text) &&
-    !cues.some((cue) => EXCLUDING_CUES.includes(cue))
+    !cues.some((cue) => cue === 'disposition' || EXCLUDING_CUES.includes(cue))
   );
 }
 
@@ -86,6 +87,22 @@ function findFinalOrder(candidates: Candidate[]): Candidate | undefined {
       (sentence) => getRoleProbability(sentence, 'ruling') * (sentence.cues.includes('formality') ? 0.1 : 1),
     )[0]
   );
+}
+
+/** The relief or direction that accompanies the final order, such as a remand or a release. */
+function findDirection(candidates: Candidate[], finalOrder: Candidate): Candidate | undefined {
+  const directions = candidates
+    .slice(-OPERATIVE_SENTENCE_COUNT)
+    .filter((sentence) => sentence !== finalOrder && getRoleProbability(sentence, 'ruling') > 0.5)
+    .filter(
+      ({ cues, text, isQuoted, wordHashes }) =>
+        !isQuoted &&
+        wordHashes.length >= MIN_WORD_COUNT &&
+        isCompleteSentence(text) &&
+        !hasDependentOpening(text) &&
+        !cues.some((cue) => EXCLUDING_CUES.includes(cue)),
+    );
+  return sortByScore(directions, (sentence) => getRoleProbability(sentence, 'ruling'))[0];
 }
 
 function repeatsSentence(candidate: Candidate, selected: Candidate): boolean {
@@ -128,7 +145,11 @@ export function summarizeJudgment({ classifiers, ranker }: SummaryModel, rows: J
   const ratio = statements
     .slice(0, maxRatioCount)
     .filter((statement) => scoreStatement(statement) >= RATIO_SCORE_FRACTION * scoreStatement(bestStatement));
+  const direction = findDirection(candidates, finalOrder);
   const holdings = [...statements.slice(ratio.length, ratio.length + MAX_HOLDING_COUNT - 1), finalOrder];
+  if (direction && !ratio.includes(direction)) {
+    holdings.push(direction);
+  }
   const bestPassages = rankedPassages
     .sort((first, second) => second.importance - first.importance)
     .slice(0, RANKED_PARAGRAPH_COUNT);
