@@ -1,5 +1,6 @@
 import type { AppServices } from '../src/services/appServices';
 import { createFakeCameraServices } from './fakes/camera';
+import { createFakeColorSchemeServices } from './fakes/colorScheme';
 import { createFakeDatePickerServices } from './fakes/datePicker';
 import { createFakeDownloadFileServices } from './fakes/downloadFiles';
 import { createFakeEmbeddedPageServices } from './fakes/embeddedPage';
@@ -14,6 +15,7 @@ import { createFakeVideoServices } from './fakes/video';
 export function createBrowserFakes(serverUrl: string): Partial<AppServices> {
   return {
     ...createFakeCameraServices(),
+    ...createFakeColorSchemeServices(),
     ...createFakeDatePickerServices(),
     ...createFakeDownloadFileServices(),
     ...createFakeEmbeddedPageServices(),

@@ -1,4 +1,5 @@
 import type { CameraServices } from './camera';
+import type { ColorSchemeServices } from './colorScheme';
 import type { DatePickerServices } from './datePicker';
 import type { DownloadFileServices } from './downloadFiles';
 import type { EmbeddedPageServices } from './embeddedPage';
@@ -14,6 +15,7 @@ import type { VideoServices } from './video';
 export interface AppServices
   extends
     CameraServices,
+    ColorSchemeServices,
     DatePickerServices,
     DownloadFileServices,
     EmbeddedPageServices,

@@ -1,5 +1,6 @@
 import type { AppServices } from './appServices';
 import { createCameraServices } from './camera';
+import { createColorSchemeServices } from './colorScheme';
 import { createDatePickerServices } from './datePicker';
 import { createDownloadFileServices } from './downloadFiles';
 import { createEmbeddedPageServices } from './embeddedPage';
@@ -15,6 +16,7 @@ export function createPhoneServices(serverUrl: string): AppServices {
   return {
     serverUrl,
     ...createCameraServices(),
+    ...createColorSchemeServices(),
     ...createDatePickerServices(),
     ...createDownloadFileServices(),
     ...createEmbeddedPageServices(),

@@ -1,7 +1,7 @@
 import { accountPurgeWorker } from './account-purge.js';
 import { expiredCredentialsWorker } from './expired-credentials.js';
 import { expiredStoriesWorker } from './expired-stories.js';
-import { unreferencedUploadWorker, orphanedBlobWorker, temporaryFileWorker } from './file-cleanup.js';
+import { unreferencedUploadWorker, orphanedBlobWorker } from './file-cleanup.js';
 import { summariesWorker } from './summaries.js';
 import type { Worker } from './worker.js';
 
@@ -11,6 +11,5 @@ export const workers: Worker[] = [
   expiredStoriesWorker,
   unreferencedUploadWorker,
   orphanedBlobWorker,
-  temporaryFileWorker,
   summariesWorker,
 ];
