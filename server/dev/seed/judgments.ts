@@ -8,7 +8,7 @@ import { saveJudgment } from '../../src/modules/judgment-import/save.js';
 import records from './judgments/records.json' with { type: 'json' };
 
 /** Imports twelve invented judgments of an invented court. */
-export async function seedJudgments({ db }: Context): Promise<void> {
+export async function seedJudgments({ db }: Pick<Context, 'db'>): Promise<void> {
   for (const record of records) {
     const text = await readFile(new URL(`judgments/${record.id}.txt`, import.meta.url), 'utf8');
     await saveJudgment(db, parseJudgmentRecord({ ...record, court: 'Sample Court', text }));

@@ -37,7 +37,7 @@ async function issueTokens(executor: Executor, now: Date, sessionId: string, par
   return tokens;
 }
 
-export function createSession({ db, clock }: Context, userId: string): Promise<Session> {
+export function createSession({ db, clock }: Pick<Context, 'db' | 'clock'>, userId: string): Promise<Session> {
   const now = clock.getNow();
   return db.transaction(async (transaction) => {
     const session = await transaction.insert(sessions).values({ userId, createdAt: now }).returning().then(getOnlyRow);

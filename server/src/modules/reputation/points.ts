@@ -8,6 +8,6 @@ export const REPUTATION_POINTS = {
   acceptedAnswer: 15,
 };
 
-export function getCurrentMonth({ clock, settings }: Context): string {
+export function getCurrentMonth({ clock, settings }: Pick<Context, 'clock' | 'settings'>): string {
   return format(clock.getNow(), 'yyyy-MM', { in: tz(settings.leaderboardTimeZone) });
 }
