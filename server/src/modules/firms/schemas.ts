@@ -62,7 +62,7 @@ export const firmBodySchema = z.object({
 });
 
 export const createFirmBodySchema = firmBodySchema.extend({
-  clientId: idSchema.describe('Repeating a clientId returns the existing firm'),
+  clientId: idSchema.describe('Repeating a clientId updates the existing firm'),
 });
 
 export type Firm = z.output<typeof firmSchema>;

@@ -29,18 +29,20 @@ async function insertFirm(transaction: Executor, userId: string, body: CreateFir
   return firmId;
 }
 
-/** `userId` becomes the firm's first admin and first follower. */
+/** `userId` becomes the firm's first admin and first follower. Repeating a `clientId` updates that firm. */
 export async function createFirm(context: Context, userId: string, body: CreateFirmBody): Promise<Firm> {
-  const firmId = await context.db.transaction(async (transaction) => {
+  const { firmId, isNew } = await context.db.transaction(async (transaction) => {
     // Concurrent requests must not choose the same slug or insert the same clientId.
     await acquireTransactionLock(transaction, 'create-firm');
     const [existingFirm] = await transaction
       .select({ id: firms.id })
       .from(firms)
       .where(and(eq(firms.createdBy, userId), eq(firms.clientId, body.clientId)));
-    return existingFirm?.id ?? insertFirm(transaction, userId, body, context.clock.getNow());
+    return existingFirm
+      ? { firmId: existingFirm.id, isNew: false }
+      : { firmId: await insertFirm(transaction, userId, body, context.clock.getNow()), isNew: true };
   });
-  return getFirm(context, userId, firmId);
+  return isNew ? getFirm(context, userId, firmId) : updateFirm(context, userId, firmId, body);
 }
 
 /** The slug does not change with the name. */

@@ -65,7 +65,7 @@ export const jobBodySchema = z.object({
 });
 
 export const createJobBodySchema = jobBodySchema.extend({
-  clientId: idSchema.describe('Repeating a clientId returns the existing job'),
+  clientId: idSchema.describe('Repeating a clientId updates the existing job'),
   firmId: idSchema.optional(),
 });
 

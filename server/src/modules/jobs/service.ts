@@ -58,26 +58,33 @@ async function getClosingTime({ db, clock }: Context, userId: string, closesOn: 
   return calculateClosingTime(closesOn, timeZone, clock.getNow());
 }
 
-/** The update changes nothing; it makes `RETURNING` produce the existing row for a repeated clientId. */
-function insertJob(executor: Executor, values: typeof jobs.$inferInsert): Promise<{ id: string }> {
+/** Returns no row for a repeated `clientId`. */
+function insertJob(executor: Executor, values: typeof jobs.$inferInsert): Promise<{ id: string }[]> {
   return executor
     .insert(jobs)
     .values(values)
-    .onConflictDoUpdate({ target: [jobs.posterId, jobs.clientId], set: { clientId: values.clientId } })
-    .returning({ id: jobs.id })
-    .then(getOnlyRow);
+    .onConflictDoNothing({ target: [jobs.posterId, jobs.clientId] })
+    .returning({ id: jobs.id });
 }
 
+/** Repeating a `clientId` updates that job, so a retry keeps any change made since the first attempt. */
 export async function createJob(context: Context, posterId: string, { firmId, ...body }: CreateJobBody): Promise<Job> {
   const closesAt = await getClosingTime(context, posterId, body.closesOn);
   const values = { ...body, posterId, closesAt, createdAt: context.clock.getNow() };
-  const job = firmId
+  const [insertedJob] = firmId
     ? await runWithFirmLock(context.db, firmId, async (transaction) => {
         const firm = await requireAdministeredFirm(transaction, posterId, firmId);
         return insertJob(transaction, { ...values, firmId, firmName: firm.name });
       })
     : await insertJob(context.db, { ...values, ownerId: posterId });
-  return getJob(context, posterId, job.id);
+  if (insertedJob) {
+    return getJob(context, posterId, insertedJob.id);
+  }
+  const [existingJob] = await context.db
+    .select({ id: jobs.id })
+    .from(jobs)
+    .where(and(eq(jobs.posterId, posterId), eq(jobs.clientId, body.clientId)));
+  return updateJob(context, posterId, requireFound(existingJob, 'Job').id, body);
 }
 
 /** An unchanged `closesOn` keeps its closing time, also when that has passed. */
