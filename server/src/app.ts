@@ -42,8 +42,8 @@ export async function buildApp({ tls, trustedProxies, ...dependencies }: Depende
   registerErrorHandler(app);
   await registerTransportSecurity(app);
   await registerOpenApi(app);
-  registerAuthentication(app);
   await registerRateLimit(app);
+  registerAuthentication(app);
   registerSocketHandlers(app, io);
 
   for (const routes of rootRoutes) {

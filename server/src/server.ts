@@ -1,11 +1,14 @@
 import { readFileSync } from 'node:fs';
 import type { ServerOptions } from 'node:https';
+import type { BlobStore } from './adapters/blob-store.js';
 import { systemClock } from './adapters/clock.js';
 import { createDiskBlobStore } from './adapters/disk-blob-store.js';
 import { createSmtpMailer } from './adapters/mailer.js';
+import { createS3BlobStore } from './adapters/s3-blob-store.js';
 import { buildApp } from './app.js';
 import { loadConfig, type Config } from './config.js';
-import { openDatabase } from './db/client.js';
+import { openDatabase, runWithDatabase } from './db/client.js';
+import { assertMigrationsApplied } from './db/migrate.js';
 import { listenUntilSignal } from './listen.js';
 import { exitWithError } from './utils/errors.js';
 import { createLogger } from './utils/logging.js';
@@ -17,13 +20,18 @@ function readTlsFiles({ TLS_CERTIFICATE_FILE, TLS_KEY_FILE }: Config): ServerOpt
     : undefined;
 }
 
+function createBlobStore({ blobStore }: Config): BlobStore {
+  return 'directory' in blobStore ? createDiskBlobStore(blobStore.directory) : createS3BlobStore(blobStore);
+}
+
 async function startServer(): Promise<void> {
   const config = loadConfig(process.env);
+  await runWithDatabase(config.DATABASE_URL, assertMigrationsApplied);
   const app = await buildApp({
     db: openDatabase(config.DATABASE_URL),
     clock: systemClock,
     mailer: createSmtpMailer(config.SMTP_URL, `Pilcrow <${config.CONTACT_EMAIL}>`),
-    blobStore: createDiskBlobStore(config.BLOB_DIRECTORY),
+    blobStore: createBlobStore(config),
     logger: createLogger(config.LOG_LEVEL),
     tls: readTlsFiles(config),
     trustedProxies: config.TRUSTED_PROXIES,

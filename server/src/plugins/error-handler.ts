@@ -1,5 +1,7 @@
 import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
+import { BlobStoreError } from '../adapters/blob-store.js';
+import { isDatabaseUnavailable } from '../db/connection-failures.js';
 import { ApiError, isForeignKeyViolation } from '../utils/errors.js';
 
 const CODES_BY_STATUS: Record<number, string> = {
@@ -9,26 +11,37 @@ const CODES_BY_STATUS: Record<number, string> = {
   429: 'rate_limited',
 };
 
-function convertToApiError(error: FastifyError): ApiError {
+/** Converts what a service function threw. The details of an unexpected error stay out of the result. */
+export function convertServiceError(error: unknown): ApiError {
   if (error instanceof ApiError) {
     return error;
   }
   if (isForeignKeyViolation(error)) {
     return new ApiError(404, 'not_found', 'A referenced resource was deleted during the request');
   }
+  if (error instanceof BlobStoreError) {
+    return new ApiError(503, 'blob_store_unavailable', 'The blob store is unavailable');
+  }
+  if (isDatabaseUnavailable(error)) {
+    return new ApiError(503, 'database_unavailable', 'The database does not answer');
+  }
+  return new ApiError(500, 'internal_error', 'Internal server error');
+}
+
+function convertRequestError(error: FastifyError): ApiError {
   const { statusCode = 500, message } = error;
   if (hasZodFastifySchemaValidationErrors(error)) {
     const issues = error.validation.map((issue) => ({ path: issue.instancePath, message: issue.message }));
     return new ApiError(400, 'validation_failed', message, { issues });
   }
-  if (statusCode < 500) {
+  if (statusCode < 500 && !(error instanceof ApiError)) {
     return new ApiError(statusCode, CODES_BY_STATUS[statusCode] ?? 'bad_request', message);
   }
-  return new ApiError(500, 'internal_error', 'Internal server error');
+  return convertServiceError(error);
 }
 
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
-  const apiError = convertToApiError(error);
+  const apiError = convertRequestError(error);
   if (apiError.statusCode >= 500) {
     request.log.error({ err: error, req: request }, 'Request failed');
   }

@@ -11,6 +11,7 @@ import {
 } from '../modules/messages/schemas.js';
 import { sendMessage } from '../modules/messages/send.js';
 import { ApiError, errorBodySchema } from '../utils/errors.js';
+import { convertServiceError } from './error-handler.js';
 import type { SocketRateLimiter } from './socket-rate-limit.js';
 
 export const acknowledgementSchema = z
@@ -41,11 +42,11 @@ function parsePayload<Payload>(schema: z.ZodType<Payload>, payload: unknown): Pa
 
 /** Logs an unexpected error and hides its details from the client. */
 export function convertSocketError({ logger }: Context, error: unknown): ApiError {
-  if (error instanceof ApiError) {
-    return error;
+  const apiError = convertServiceError(error);
+  if (apiError.statusCode >= 500) {
+    logger.error({ err: error }, 'Socket handler failed');
   }
-  logger.error({ err: error }, 'Socket handler failed');
-  return new ApiError(500, 'internal_error', 'Internal server error');
+  return apiError;
 }
 
 /** Each event is rate-limited, authenticated and validated like an HTTP request. */

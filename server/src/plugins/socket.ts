@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import type { FastifyInstance } from 'fastify';
 import { Server } from 'socket.io';
@@ -6,9 +5,13 @@ import { z } from 'zod';
 import { getSessionRoom, getUserRoom, type MemberSocket, type SocketServer } from '../adapters/realtime.js';
 import type { Context } from '../context.js';
 import { assertDatabaseReachable, type Database } from '../db/client.js';
-import { authenticateAccessToken } from '../modules/auth/sessions.js';
+import { authenticateAccessToken, hashToken } from '../modules/auth/sessions.js';
 import { convertSocketError, registerSocketEvents } from './socket-events.js';
 import { createSocketRateLimiter, type SocketRateLimiter } from './socket-rate-limit.js';
+import { waitForSubscription, watchSubscription } from './socket-subscription.js';
+
+/** Closes a connection that has not authenticated. */
+const HANDSHAKE_TIMEOUT_MS = 20_000;
 
 /** `setTimeout` fires at once for a longer delay. */
 const MAX_TIMEOUT_MS = 2 ** 31 - 1;
@@ -17,20 +20,24 @@ const handshakeSchema = z.object({ accessToken: z.string().catch('') });
 
 /** Resolves once the adapter's connection has run LISTEN. Closing the adapter earlier would leak that connection. */
 export async function createSocketServer(app: FastifyInstance, db: Database): Promise<SocketServer> {
-  // Leaves an idle connection in the pool, which the adapter is the first to acquire.
   await assertDatabaseReachable(db);
-  const acquisition = once(db.$client, 'acquire');
+  const subscription = waitForSubscription(db.$client);
   const io: SocketServer = new Server(app.server, {
     // Without HTTP long-polling, several processes need no sticky sessions.
     transports: ['websocket'],
     serveClient: false,
+    connectTimeout: HANDSHAKE_TIMEOUT_MS,
     maxHttpBufferSize: app.initialConfig.bodyLimit,
     adapter: createAdapter(db.$client, {
       errorHandler: (error) => app.log.error({ err: error }, 'Socket adapter failed'),
     }),
   });
-  const [adapterConnection] = await acquisition;
-  await once(adapterConnection, 'drain');
+  watchSubscription(db.$client, await subscription, () => {
+    // Other processes' events and revocations were lost meanwhile. A client that reconnects authenticates and catches up.
+    for (const socket of io.sockets.sockets.values()) {
+      socket.conn.close();
+    }
+  });
   return io;
 }
 
@@ -40,6 +47,7 @@ async function authenticateSocket(
   countEvent: SocketRateLimiter,
 ): Promise<void> {
   const { accessToken } = handshakeSchema.parse(socket.handshake.auth);
+  countEvent(hashToken(accessToken));
   const { userId, sessionId, accessExpiresAt } = await authenticateAccessToken(context, accessToken);
   countEvent(userId);
   socket.data = { userId, sessionId, accessToken, accessExpiresAt };

@@ -36,7 +36,13 @@ export function buildPage<Item>(rows: Item[], limit: number, getKey: (item: Item
   return { items, nextCursor: lastItem && rows.length > limit ? encodeCursor(getKey(lastItem)) : null };
 }
 
-const timestampKeySchema = z.tuple([z.iso.datetime().refine((timestamp) => timestamp >= '0001'), z.uuid()]);
+const timestampKeySchema = z.tuple([
+  z.iso
+    .datetime()
+    .max(32)
+    .refine((timestamp) => timestamp >= '0001'),
+  z.uuid(),
+]);
 const FIRST_PAGE_KEY = ['infinity', 'ffffffff-ffff-ffff-ffff-ffffffffffff'] as const;
 
 export const rowLimitPlaceholder = sql.placeholder('rowLimit');

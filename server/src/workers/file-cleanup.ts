@@ -1,5 +1,4 @@
 import { deleteExpiredOrphanedBlobs, deleteUnreferencedUploads } from '../modules/files/cleanup.js';
-import { deleteStaleTemporaryDirectories } from '../modules/files/temporary-files.js';
 import type { Worker } from './worker.js';
 
 /** Reads every upload, so it runs once a day, at 03:00 in India. */
@@ -13,10 +12,4 @@ export const orphanedBlobWorker: Worker = {
   name: 'delete-orphaned-blobs',
   cron: '*/10 * * * *',
   run: deleteExpiredOrphanedBlobs,
-};
-
-export const temporaryFileWorker: Worker = {
-  name: 'delete-stale-temporary-files',
-  cron: '15 * * * *',
-  run: deleteStaleTemporaryDirectories,
 };

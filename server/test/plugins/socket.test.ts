@@ -16,6 +16,13 @@ it('refuses a handshake with an unknown access token', async () => {
   await expect(connectSocket('unknown')).rejects.toThrow('unauthorized');
 });
 
+it('limits the handshakes of an invalid access token', async () => {
+  testApp.clock.setTime(new Date());
+  await Promise.allSettled(Array.from({ length: EVENTS_PER_MINUTE }, () => connectSocket('revoked')));
+
+  await expect(connectSocket('revoked')).rejects.toThrow('rate_limited');
+});
+
 it('closes a socket when its access token expires', async () => {
   const { accessToken } = await createMember();
   const { accessExpiresAt } = await authenticateAccessToken(testApp.context, accessToken);

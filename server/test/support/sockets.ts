@@ -5,8 +5,18 @@ import { onTestFinished } from 'vitest';
 import { testApp } from './test-app.js';
 
 /** Connects a socket that closes when the test ends. Rejects when the handshake is refused or interrupted. */
-export function connectSocket(accessToken: string, origin = testApp.app.listeningOrigin) {
-  const socket = io(origin, { auth: { accessToken }, transports: ['websocket'], reconnection: false, forceNew: true });
+export function connectSocket(
+  accessToken: string,
+  origin = testApp.app.listeningOrigin,
+  options: { ca?: string } = {},
+) {
+  const socket = io(origin, {
+    auth: { accessToken },
+    transports: ['websocket'],
+    reconnection: false,
+    forceNew: true,
+    ...options,
+  });
   onTestFinished(() => void socket.close());
   return new Promise<Socket>((resolve, reject) => {
     socket.once('connect', () => resolve(socket)).once('connect_error', reject);

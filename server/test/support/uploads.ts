@@ -31,7 +31,7 @@ export async function createUpload(owner: { id: string }, overrides: Partial<typ
       ...overrides,
     })
     .returning();
-  await testApp.context.blobStore.writeBlob(upload.id, Readable.from(SAMPLE_PDF));
+  await testApp.context.blobStore.writeBlob(upload.id, Readable.from(SAMPLE_PDF), SAMPLE_PDF.length);
   return convertToAttachment(upload);
 }
 

@@ -2,6 +2,7 @@ import formBody from '@fastify/formbody';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Routes } from '../../context.js';
+import { convertServiceError } from '../../plugins/error-handler.js';
 import { signInBodySchema } from '../auth/schemas.js';
 import { pageOptions, registerViews, SEE_OTHER } from '../web/views.js';
 import { registerDataRoutes } from './data-routes.js';
@@ -27,7 +28,7 @@ function renderSignIn(request: FastifyRequest, reply: FastifyReply, errorMessage
 }
 
 function renderError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): Promise<string> {
-  const { statusCode = 500, code } = error;
+  const { statusCode = convertServiceError(error).statusCode, code } = error;
   if (statusCode >= 500) {
     request.log.error({ err: error, req: request }, 'Request failed');
   }

@@ -52,7 +52,7 @@ async function saveUpload(
   const id = randomUUID();
   const now = clock.getNow();
   await db.insert(orphanedBlobs).values({ key: id, deletableAt: addHours(now, BLOB_WRITE_TIMEOUT_HOURS) });
-  await blobStore.writeBlob(id, await openContent());
+  await blobStore.writeBlob(id, await openContent(), values.sizeBytes);
   try {
     return await db.transaction(async (transaction) => {
       await transaction.delete(orphanedBlobs).where(eq(orphanedBlobs.key, id)).returning().then(getOnlyRow);

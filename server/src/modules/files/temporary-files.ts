@@ -1,3 +1,4 @@
+import { statSync } from 'node:fs';
 import { mkdtemp, readdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -8,11 +9,10 @@ const DIRECTORY_PREFIX = 'pilcrow-upload-';
 const deleteDirectory = (directory: string): Promise<void> =>
   rm(directory, { recursive: true, force: true, maxRetries: 2 });
 
-/** The directory's name holds its creation time, by the system clock that all processes of a host share. */
 export async function runWithTemporaryDirectory<Result>(
   operation: (directory: string) => Promise<Result>,
 ): Promise<Result> {
-  const directory = await mkdtemp(path.join(tmpdir(), `${DIRECTORY_PREFIX}${Date.now()}-`));
+  const directory = await mkdtemp(path.join(tmpdir(), `${DIRECTORY_PREFIX}pid${process.pid}-`));
   try {
     return await operation(directory);
   } finally {
@@ -20,13 +20,15 @@ export async function runWithTemporaryDirectory<Result>(
   }
 }
 
-/** Deletes the directories that a killed process left on this host more than a day ago. */
+/** Deletes the directories that a killed process left on this host more than a day ago, by the system clock. */
 export async function deleteStaleTemporaryDirectories(): Promise<void> {
   const names = (await readdir(tmpdir())).filter((name) => name.startsWith(DIRECTORY_PREFIX));
   for (const name of names) {
-    const createdAtMs = Number.parseInt(name.slice(DIRECTORY_PREFIX.length), 10);
-    if (Date.now() - createdAtMs > millisecondsInDay) {
-      await deleteDirectory(path.join(tmpdir(), name));
+    const directory = path.join(tmpdir(), name);
+    // An upload in progress may finish and delete its directory at any time.
+    const stats = statSync(directory, { throwIfNoEntry: false });
+    if (stats && Date.now() - stats.mtimeMs > millisecondsInDay) {
+      await deleteDirectory(directory);
     }
   }
 }

@@ -24,8 +24,8 @@ async function runWorkersAfter(hours: number) {
 async function createInterruptedBlob() {
   const { blobStore } = testApp.context;
   const { writeBlob } = blobStore;
-  const writeSpy = vi.spyOn(blobStore, 'writeBlob').mockImplementationOnce(async (key, content) => {
-    await writeBlob(key, content);
+  const writeSpy = vi.spyOn(blobStore, 'writeBlob').mockImplementationOnce(async (key, content, sizeBytes) => {
+    await writeBlob(key, content, sizeBytes);
     throw new Error('Interrupted');
   });
   const { id } = await createMember();

@@ -1,10 +1,10 @@
-import { mkdir, mkdtemp, readdir, rm } from 'node:fs/promises';
+import { mkdtemp, readdir, rm, utimes } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { PassThrough } from 'node:stream';
 import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
+import { deleteStaleTemporaryDirectories } from '../../../src/modules/files/temporary-files.js';
 import { setPlan } from '../../../src/modules/plans/subscriptions.js';
-import { temporaryFileWorker } from '../../../src/workers/file-cleanup.js';
 import { createMember, type TestMember } from '../../support/members.js';
 import { getUsedBytes } from '../../support/storage.js';
 import { setUpTestApp, testApp } from '../../support/test-app.js';
@@ -150,12 +150,13 @@ describe('incomplete requests', () => {
   });
 
   it("deletes a killed process's temporary directory without disturbing an upload in progress", async () => {
-    await mkdir(path.join(temporaryDirectory, `pilcrow-upload-${Date.parse('2020-01-01')}-abcdef`));
+    const staleDirectory = await mkdtemp(path.join(temporaryDirectory, 'pilcrow-upload-'));
+    await utimes(staleDirectory, 0, 0);
     const { body, response } = startChunkedUpload(await createMember());
     body.write(Buffer.alloc(1e6));
     await expect.poll(() => readdir(temporaryDirectory)).toHaveLength(2);
 
-    await temporaryFileWorker.run(testApp.context);
+    await deleteStaleTemporaryDirectories();
     body.end(CLOSING_BOUNDARY);
 
     expect((await response).status).toBe(200);
