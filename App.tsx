@@ -5,6 +5,7 @@ import type { FC } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ErrorBoundary } from './src/components/ErrorBoundary';
 import { ThemeProvider } from './src/components/ThemeProvider';
 import { FONT_FILES } from './src/constants/fontFiles';
 import { RootNavigator } from './src/navigation/RootNavigator';
@@ -27,7 +28,9 @@ const App: FC = () => {
         <KeyboardProvider>
           <QueryClientProvider client={queryClient}>
             <ThemeProvider>
-              <RootNavigator />
+              <ErrorBoundary>
+                <RootNavigator />
+              </ErrorBoundary>
             </ThemeProvider>
           </QueryClientProvider>
         </KeyboardProvider>

@@ -1,7 +1,8 @@
 import concurrently from 'concurrently';
 
 const expoEnvironment = {
-  EXPO_OFFLINE: '1',
+  // Expo Go on an iPhone needs a signed-in CLI, and so EXPO_OFFLINE=0.
+  EXPO_OFFLINE: process.env.EXPO_OFFLINE ?? '1',
   EXPO_NO_TELEMETRY: '1',
   EXPO_PUBLIC_API_PORT: process.env.PORT ?? '3000',
   ...(!process.stdout.isTTY && { EXPO_UNSTABLE_HEADLESS: '1' }),

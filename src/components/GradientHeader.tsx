@@ -10,6 +10,8 @@ import { AppText } from './AppText';
 import { Column, Row } from './Layout';
 import { OfflineBanner } from './OfflineBanner';
 
+const OVERSCROLL_HEIGHT = 600;
+
 /** The brand gradient, starting under the status bar. */
 export const GradientPanel: FC<PropsWithChildren<{ style?: StyleProp<ViewStyle> }>> = ({ style, children }) => {
   const styles = useStyles(createStyles);
@@ -31,6 +33,19 @@ export const GradientPanel: FC<PropsWithChildren<{ style?: StyleProp<ViewStyle> 
   );
 };
 
+/** Continues a `GradientPanel` above the top of its scroll view, which iOS reveals during a pull. */
+export const OverscrollGradient: FC = () => {
+  const { gradientStart, gradientEnd } = useThemeColors();
+  return (
+    <LinearGradient
+      colors={[gradientStart, gradientEnd]}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 2, y: 0 }}
+      style={useStyles(createStyles).overscroll}
+    />
+  );
+};
+
 interface GradientHeaderProps {
   title: string;
   subtitle?: string;
@@ -46,7 +61,11 @@ export const GradientHeader: FC<PropsWithChildren<GradientHeaderProps>> = ({ tit
           <AppText variant="title" color="onGradient" role="heading" maxFontSizeMultiplier={1.2}>
             {title}
           </AppText>
-          {Boolean(subtitle) && <AppText color="onGradientSecondary">{subtitle}</AppText>}
+          {Boolean(subtitle) && (
+            <AppText color="onGradientSecondary" maxFontSizeMultiplier={1.3}>
+              {subtitle}
+            </AppText>
+          )}
         </Column>
         {actions}
       </Row>
@@ -67,6 +86,7 @@ const createStyles = (colors: Colors) =>
       overflow: 'hidden',
       backgroundColor: colors.gradientStart,
     },
+    overscroll: { position: 'absolute', top: -OVERSCROLL_HEIGHT, left: 0, right: 0, height: OVERSCROLL_HEIGHT },
     ornamentClip: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
     ornament: {
       position: 'absolute',

@@ -55,6 +55,7 @@ export const InputBar: FC<InputBarProps> = ({
             aria-label={placeholder}
             placeholder={placeholder}
             placeholderTextColor={colors.textSecondary}
+            cursorColor={colors.primary}
             value={value}
             onChangeText={onChangeText}
             multiline

@@ -56,7 +56,7 @@ interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon
 }
 
 export const SwitchRow: FC<SwitchRowProps> = ({ value, onChange, ...props }) => (
-  <ListRow {...props} trailing={<Switch aria-label={props.title} value={value} onValueChange={onChange} />} />
+  <ListRow {...props} trailing={<Switch accessibilityLabel={props.title} value={value} onValueChange={onChange} />} />
 );
 
 const styles = StyleSheet.create({

@@ -7,6 +7,7 @@ import { useStyles, useThemeColors } from '../hooks/useTheme';
 import { getPaginatedItems, type PaginatedQuery } from '../queries/pagination';
 import { Button } from './Button';
 import { Divider } from './Card';
+import { OverscrollGradient } from './GradientHeader';
 import { isUnavailableError, QueryFallback } from './QueryState';
 import { CardsSkeleton, RowsSkeleton } from './Skeleton';
 import { useRefreshControl } from './useRefreshControl';
@@ -19,7 +20,7 @@ interface PaginatedListProps<Item> extends Pick<FlashListProps<Item>, 'onScroll'
   /** `cards` separates the items; `rows` joins them into one card with dividers. */
   layout?: 'cards' | 'rows';
   skeleton?: ReactElement;
-  /** Scrolls with the list, edge to edge. */
+  /** A gradient header that scrolls with the list, edge to edge. */
   banner?: ReactNode;
   /** Scrolls with the list, inside its side padding. */
   header?: ReactNode;
@@ -43,7 +44,9 @@ export function PaginatedList<Item extends { id: string }>({
   const styles = useStyles(createStyles);
   const colors = useThemeColors();
   const paddingBottom = useBottomInset() + FLOATING_BUTTON_SIZE + SPACING.md;
-  const refreshControl = useRefreshControl(() => Promise.all([query.refetch(), onRefresh?.()]));
+  const refreshControl = useRefreshControl(() => Promise.all([query.refetch(), onRefresh?.()]), {
+    isOverGradient: Boolean(banner),
+  });
   const data = isUnavailableError(query.error) ? undefined : query.data;
   const items = useMemo(() => getPaginatedItems(data), [data]);
 
@@ -69,6 +72,7 @@ export function PaginatedList<Item extends { id: string }>({
       }
       ListHeaderComponent={
         <View>
+          {Boolean(banner) && <OverscrollGradient />}
           {banner}
           <View style={styles.header}>{header}</View>
         </View>
@@ -80,7 +84,7 @@ export function PaginatedList<Item extends { id: string }>({
       }
       ListFooterComponent={
         <View style={[styles.footer, { paddingBottom }]}>
-          {query.isFetchingNextPage && <ActivityIndicator aria-label="Loading more" color={colors.primary} />}
+          {query.isFetchingNextPage && <ActivityIndicator accessibilityLabel="Loading more" color={colors.primary} />}
           {data && query.hasNextPage && query.fetchStatus === 'idle' && (
             <Button label="Show more" variant="text" onPress={loadNextPage} />
           )}

@@ -27,6 +27,7 @@ export const SearchField: FC<SearchFieldProps> = ({ isOnGradient, ...props }) =>
         role="searchbox"
         aria-label={props.placeholder}
         placeholderTextColor={colors.textSecondary}
+        cursorColor={colors.primary}
         returnKeyType="search"
         autoCapitalize="none"
         autoCorrect={false}

@@ -46,6 +46,7 @@ export const TextField: FC<TextFieldProps> = ({
         <TextInput
           aria-label={label}
           placeholderTextColor={colors.textSecondary}
+          cursorColor={colors.primary}
           maxFontSizeMultiplier={2}
           secureTextEntry={secureTextEntry && !isRevealed}
           {...(secureTextEntry && { autoCapitalize: 'none', autoCorrect: false })}

@@ -1,9 +1,10 @@
 import { StatusBar } from 'expo-status-bar';
-import { useMemo, type FC, type PropsWithChildren } from 'react';
+import { useEffect, useMemo, type FC, type PropsWithChildren } from 'react';
 import { useColorScheme } from 'react-native';
 import { MD3DarkTheme, MD3LightTheme, ThemeProvider as PaperThemeProvider } from 'react-native-paper';
 import { DARK_COLORS, LIGHT_COLORS } from '../constants';
 import { ColorsContext } from '../hooks/useTheme';
+import { getAppServices } from '../services/appServices';
 import { useAppearanceStore } from '../stores/appearanceStore';
 
 export const ThemeProvider: FC<PropsWithChildren> = ({ children }) => {
@@ -15,6 +16,10 @@ export const ThemeProvider: FC<PropsWithChildren> = ({ children }) => {
     const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
     return { ...baseTheme, colors: { ...baseTheme.colors, ...colors } };
   }, [isDark, colors]);
+  useEffect(() => {
+    getAppServices().setNativeColorScheme(preference === 'system' ? 'unspecified' : preference);
+  }, [preference]);
+
   return (
     <ColorsContext value={colors}>
       <StatusBar style={isDark ? 'light' : 'dark'} />

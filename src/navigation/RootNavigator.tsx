@@ -20,6 +20,7 @@ import { linking } from './linking';
 import { renderMemberScreens } from './memberScreens';
 import { SessionEffects } from './SessionEffects';
 import { Stack } from './stack';
+import { getScreenOptions, keepTabsAsFirstRoute, renderScreenLayout } from './stackOptions';
 
 function renderScreens(userId: string, account: Account | undefined): ReactElement {
   if (!userId) {
@@ -63,7 +64,12 @@ export const RootNavigator: FC = () => {
         onReady={hideSplashScreen}
       >
         {/* `lastUnhandled` opens a link that arrived while signed out, once its screen exists. */}
-        <Stack.Navigator screenOptions={{ headerShown: false }} UNSTABLE_routeNamesChangeBehavior="lastUnhandled">
+        <Stack.Navigator
+          screenOptions={getScreenOptions}
+          screenLayout={renderScreenLayout}
+          UNSTABLE_router={keepTabsAsFirstRoute}
+          UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+        >
           {renderScreens(userId, account)}
           <Stack.Screen name="LegalDocument" component={LegalDocumentScreen} navigationKey={userId || 'signed-out'} />
         </Stack.Navigator>

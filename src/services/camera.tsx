@@ -1,5 +1,6 @@
 import { Camera, CameraView } from 'expo-camera';
 import { File } from 'expo-file-system';
+import { useKeepAwake } from 'expo-keep-awake';
 import { useImperativeHandle, useRef, type FC, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
 import type { LocalFile } from '../types/files';
@@ -45,6 +46,8 @@ function convertToLocalFile(capture: { uri: string } | undefined, mediaType: 'im
 
 const Viewfinder: FC<ViewfinderProps> = ({ ref, facing, mode, onReady, onError }) => {
   const cameraRef = useRef<CameraView>(null);
+  // The screen lock would end a recording.
+  useKeepAwake();
   useImperativeHandle(ref, () => ({
     takePhoto: async () => convertToLocalFile(await cameraRef.current?.takePictureAsync({ quality: 0.85 }), 'image'),
     // iOS ignores videoBitrate unless the codec is explicit.

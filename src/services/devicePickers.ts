@@ -8,11 +8,15 @@ import {
   type ImagePickerAsset,
   type ImagePickerOptions,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
 import type { LocalFile } from '../types/files';
 import { getFileExtension, replaceFileExtension } from '../utils/files';
 
 /** The image types that the server can decode. */
 const DECODABLE_IMAGE_TYPES = ['image/jpeg', 'image/png', 'image/webp', 'image/gif'];
+
+/** On iOS the media picker resolves during its closing animation, when a sheet cannot be presented. */
+const PICKER_DISMISSAL_MS = Platform.OS === 'ios' ? 600 : 0;
 
 export interface DocumentPickerOptions {
   mimeTypes?: string[];
@@ -68,6 +72,7 @@ export async function launchMediaPicker(options: ImagePickerOptions): Promise<Lo
     shouldDownloadFromNetwork: true,
     ...options,
   });
+  await new Promise((resolve) => setTimeout(resolve, PICKER_DISMISSAL_MS));
   const files: LocalFile[] = [];
   // One at a time, because a conversion holds the decoded image in memory.
   for (const asset of assets ?? []) {

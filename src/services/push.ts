@@ -66,7 +66,8 @@ function subscribeToResponses(listener: (data: PushData) => void): () => void {
     handleNotification: async () => ({
       shouldShowBanner: true,
       shouldShowList: true,
-      shouldPlaySound: false,
+      // Android shows no banner when this is false.
+      shouldPlaySound: true,
       shouldSetBadge: false,
     }),
   });

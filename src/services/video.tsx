@@ -2,7 +2,7 @@ import { useEventListener } from 'expo';
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { createVideoPlayer, useVideoPlayer, VideoView, type VideoPlayer as NativePlayer } from 'expo-video';
-import { useEffect, type FC } from 'react';
+import { useEffect, useRef, type FC } from 'react';
 import { StyleSheet } from 'react-native';
 import type { LocalFile } from '../types/files';
 
@@ -43,6 +43,12 @@ function applyPlaybackState(player: NativePlayer, isPlaying: boolean, isMuted: b
   }
 }
 
+function restorePosition(player: NativePlayer, positionSeconds: number | undefined): void {
+  if (positionSeconds) {
+    player.currentTime = positionSeconds;
+  }
+}
+
 const Player: FC<VideoPlayerProps> = ({
   source: { uri, headers },
   isPlaying,
@@ -57,11 +63,16 @@ const Player: FC<VideoPlayerProps> = ({
     newPlayer.loop = isLooping;
     newPlayer.timeUpdateEventInterval = VIDEO_PROGRESS_INTERVAL_MS / 1000;
   });
+  // A refreshed access token changes `headers`, which replaces the player.
+  const positionsByUri = useRef(new Map<string, number>());
+  useEffect(() => restorePosition(player, positionsByUri.current.get(uri)), [player, uri]);
+
   useEffect(() => applyPlaybackState(player, isPlaying, isMuted), [player, isPlaying, isMuted]);
   useEventListener(player, 'statusChange', ({ status }) => onStatusChange?.(STATUSES[status]));
-  useEventListener(player, 'timeUpdate', ({ currentTime }) =>
-    onProgress?.(player.duration > 0 ? currentTime / player.duration : 0),
-  );
+  useEventListener(player, 'timeUpdate', ({ currentTime }) => {
+    positionsByUri.current.set(uri, currentTime);
+    onProgress?.(player.duration > 0 ? currentTime / player.duration : 0);
+  });
   useEventListener(player, 'playToEnd', () => onEnd?.());
   return (
     <VideoView

@@ -25,9 +25,10 @@ export async function restoreSession(): Promise<void> {
       await loadAccountData(session.userId);
       useSessionStore.setState({ session });
     }
-  } finally {
-    useSessionStore.setState({ isRestored: true });
+  } catch (error) {
+    console.warn('The stored session could not be restored', error);
   }
+  useSessionStore.setState({ isRestored: true });
 }
 
 export async function saveSession(session: Session): Promise<void> {

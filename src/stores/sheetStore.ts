@@ -42,4 +42,9 @@ export function releaseSheetContent(): void {
   useSheetStore.setState(({ isOpen, content }) => ({ content: isOpen ? content : null }));
 }
 
-registerAccountData({ unloadData: () => useSheetStore.setState({ content: null, isOpen: false }) });
+/** Closes the sheet and unmounts its content at once. */
+export function discardSheet(): void {
+  useSheetStore.setState({ content: null, isOpen: false });
+}
+
+registerAccountData({ unloadData: discardSheet });

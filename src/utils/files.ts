@@ -26,9 +26,15 @@ export function replaceFileExtension(name: string, extension: string): string {
   return name.slice(0, name.length - getFileExtension(name).length) + extension;
 }
 
-/** Storage allows names, such as "WP 12/2026.pdf", that a file system does not. */
+/**
+ * Storage allows names, such as "WP 12/2026.pdf", that a file system does not. expo-file-system also leaves
+ * `[`, `]`, `^` and `|` unescaped in a URI, which Android then cannot parse.
+ */
 export function convertToDeviceFileName(name: string): string {
-  const safeName = name.replace(/[/\\]|^\.+$/g, '-');
+  const safeName = name
+    .replaceAll('[', '(')
+    .replaceAll(']', ')')
+    .replace(/[/\\^|]|^\.+$/g, '-');
   return new TextEncoder().encode(safeName).length <= MAX_FILE_NAME_BYTES
     ? safeName
     : [...safeName].slice(0, TRUNCATED_NAME_LENGTH).join('') + getFileExtension(safeName);

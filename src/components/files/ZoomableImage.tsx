@@ -63,13 +63,12 @@ export const ZoomableImage: FC<ZoomableImageProps> = ({ label, ...imageProps }) 
   return (
     <GestureDetector gesture={Gesture.Simultaneous(pinch, pan, doubleTap)}>
       <View collapsable={false} onLayout={(event) => setSize(event.nativeEvent.layout)} style={styles.frame}>
-        <Animated.View style={[styles.image, animatedStyle]}>
+        <Animated.View style={[styles.content, animatedStyle]}>
           <UploadImage
             {...imageProps}
             accessible
             accessibilityLabel={label}
             contentFit="contain"
-            allowDownscaling={false}
             style={styles.image}
           />
         </Animated.View>
@@ -80,5 +79,14 @@ export const ZoomableImage: FC<ZoomableImageProps> = ({ label, ...imageProps }) 
 
 const styles = StyleSheet.create({
   frame: { flex: 1, overflow: 'hidden' },
-  image: { flex: 1 },
+  content: { flex: 1 },
+  // Decodes at twice the displayed size, for zooming. Android crashes on drawing a 50-megapixel photo at full size.
+  image: {
+    position: 'absolute',
+    top: '-50%',
+    left: '-50%',
+    width: '200%',
+    height: '200%',
+    transform: [{ scale: 0.5 }],
+  },
 });

@@ -35,6 +35,7 @@ export const SignInScreen: FC<ScreenProps<'SignIn'>> = ({ navigation }) => {
         label="Email"
         {...EMAIL_INPUT_PROPS}
         returnKeyType="next"
+        submitBehavior="submit"
         onSubmitEditing={() => setFocus('password')}
       />
       <FormTextField

@@ -40,6 +40,7 @@ export const SignUpScreen: FC<ScreenProps<'SignUp'>> = () => {
         label="Email"
         {...EMAIL_INPUT_PROPS}
         returnKeyType="next"
+        submitBehavior="submit"
         onSubmitEditing={() => setFocus('password')}
       />
       <FormTextField

@@ -1,6 +1,7 @@
 import type { FC, ReactNode } from 'react';
 import { ScrollView, type ScrollViewProps } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
+import { OverscrollGradient } from '../../components/GradientHeader';
 import { Column } from '../../components/Layout';
 import { MemberAnswerCard } from '../../components/MemberAnswerCard';
 import { PaginatedList } from '../../components/PaginatedList';
@@ -26,7 +27,12 @@ export interface ProfileTabProps extends Pick<ScrollViewProps, 'onScroll'> {
 export const AboutTab: FC<ProfileTabProps> = ({ profile, isOwn, banner, header, onScroll, onRefresh }) => {
   const paddingBottom = useBottomInset() + SPACING.lg;
   return (
-    <ScrollView onScroll={onScroll} scrollEventThrottle={16} refreshControl={useRefreshControl(onRefresh)}>
+    <ScrollView
+      onScroll={onScroll}
+      scrollEventThrottle={16}
+      refreshControl={useRefreshControl(onRefresh, { isOverGradient: true })}
+    >
+      <OverscrollGradient />
       {banner}
       <Column gap="sm" style={{ paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm, paddingBottom }}>
         {header}

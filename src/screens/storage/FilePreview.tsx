@@ -33,7 +33,7 @@ const ImagePreview: FC<FilePreviewProps> = ({ file, onError }) => {
     <View style={{ flex: 1, backgroundColor: colors.mediaBackground }}>
       <ZoomableImage uploadId={file.uploadId} label={file.name} onLoad={() => setIsLoaded(true)} onError={onError} />
       {!isLoaded && (
-        <ActivityIndicator aria-label="Loading" color={colors.onGradient} style={StyleSheet.absoluteFill} />
+        <ActivityIndicator accessibilityLabel="Loading" color={colors.onGradient} style={StyleSheet.absoluteFill} />
       )}
     </View>
   );

@@ -60,7 +60,7 @@ export const ViewerMessage: FC<PropsWithChildren> = ({ children }) => (
 );
 
 export const ViewerSpinner: FC = () => (
-  <ActivityIndicator aria-label="Loading" size="large" color={VIEWER_COLORS.text} />
+  <ActivityIndicator accessibilityLabel="Loading" size="large" color={VIEWER_COLORS.text} />
 );
 
 const styles = StyleSheet.create({

@@ -27,7 +27,9 @@ export const DownloadButton: FC<{ judgment: Judgment }> = ({ judgment }) => {
     );
   }
   if (saveMutation.isPending) {
-    return <ActivityIndicator aria-label="Downloading" color={colors.primary} style={{ width: MIN_TOUCH_SIZE }} />;
+    return (
+      <ActivityIndicator accessibilityLabel="Downloading" color={colors.primary} style={{ width: MIN_TOUCH_SIZE }} />
+    );
   }
   return <IconButton icon="download-outline" label="Download" onPress={saveDownload} />;
 };

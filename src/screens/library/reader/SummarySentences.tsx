@@ -42,8 +42,10 @@ export const SummarySentences: FC<SummarySentencesProps> = ({
             >
               <AppText variant="serifBody" style={textStyle}>
                 {`${text} `}
-                <View style={styles.mark}>
-                  <Tag tone="accent" label={formatParagraphMark(paragraph)} />
+                <View>
+                  <View style={styles.mark}>
+                    <Tag tone="accent" label={formatParagraphMark(paragraph)} />
+                  </View>
                 </View>
               </AppText>
             </Touchable>
@@ -55,6 +57,6 @@ export const SummarySentences: FC<SummarySentencesProps> = ({
 };
 
 const styles = StyleSheet.create({
-  // A phone rests an inline view on the baseline; the tag overflows this box to align its own text.
-  mark: { height: 16 },
+  // A phone rests an inline view on the baseline; the margin lowers the tag to align its own text.
+  mark: { marginBottom: -7 },
 });

@@ -1,0 +1,9 @@
+import type { ColorSchemeServices } from '../../src/services/colorScheme';
+
+export function createFakeColorSchemeServices(): ColorSchemeServices {
+  return {
+    setNativeColorScheme(colorScheme) {
+      document.documentElement.style.colorScheme = colorScheme === 'unspecified' ? '' : colorScheme;
+    },
+  };
+}
