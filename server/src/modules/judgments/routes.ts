@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import type { Routes } from '../../context.js';
 import { pageQuerySchema } from '../../utils/pagination.js';
 import { listCitingJudgments } from './cited-by.js';
@@ -18,19 +19,6 @@ export const judgmentRoutes: Routes = async (app, { context }) => {
     '/judgments/:judgmentId',
     { schema: { operationId: 'getJudgment', params: judgmentParamsSchema, response: { 200: judgmentSchema } } },
     (request) => getJudgment(context, request.userId, request.params.judgmentId),
-  );
-
-  app.get(
-    '/judgments/:judgmentId/paragraphs',
-    {
-      schema: {
-        operationId: 'listParagraphs',
-        params: judgmentParamsSchema,
-        querystring: paragraphsQuerySchema,
-        response: { 200: paragraphPageSchema },
-      },
-    },
-    (request) => listParagraphs(context, request.userId, request.params.judgmentId, request.query),
   );
 
   app.get(
@@ -57,5 +45,21 @@ export const judgmentRoutes: Routes = async (app, { context }) => {
       },
     },
     (request) => listDiscussion(context, request.userId, request.params.judgmentId, request.query),
+  );
+
+  // Applies to the routes below. A judgment's text can reach several megabytes.
+  await app.register(compress, { encodings: ['gzip'] });
+
+  app.get(
+    '/judgments/:judgmentId/paragraphs',
+    {
+      schema: {
+        operationId: 'listParagraphs',
+        params: judgmentParamsSchema,
+        querystring: paragraphsQuerySchema,
+        response: { 200: paragraphPageSchema },
+      },
+    },
+    (request) => listParagraphs(context, request.userId, request.params.judgmentId, request.query),
   );
 };
