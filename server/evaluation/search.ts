@@ -12,7 +12,7 @@ import {
   measureCitations,
   measureLatencies,
   measurePartyNames,
-  measureReciprocalRank,
+  measureReciprocalRanks,
   readRetrievalQueries,
   type Measure,
 } from './search/measures.js';
@@ -44,7 +44,7 @@ async function measureSearch(db: Database, dataDirectory: string, copyCount: num
   return [
     await measureCitations(db),
     ...(await measurePartyNames(db)),
-    await measureReciprocalRank(db, queries),
+    ...(await measureReciprocalRanks(db, queries)),
     ...latencies,
   ];
 }

@@ -91,17 +91,28 @@ export async function measurePartyNames(db: Database): Promise<Measure[]> {
   return measures;
 }
 
-/** Searches the whole library. A relevant judgment below rank 50 scores 0. */
-export async function measureReciprocalRank(db: Database, queries: RetrievalQuery[]): Promise<Measure> {
+/**
+ * Only the AILA judgments have relevance labels, so one figure ranks among those and the other counts every
+ * judgment. A relevant judgment below rank 50 scores 0.
+ */
+export async function measureReciprocalRanks(db: Database, queries: RetrievalQuery[]): Promise<Measure[]> {
   const rows = await db.select({ id: judgments.id, externalId: judgments.externalId }).from(judgments);
-  const idsByExternalId = new Map(rows.map(({ id, externalId }) => [externalId, id]));
-  const scores: number[] = [];
+  const externalIdsById = new Map(rows.map(({ id, externalId }) => [id, externalId]));
+  const collectionScores: number[] = [];
+  const libraryScores: number[] = [];
   for (const { text, relevantIds } of queries) {
-    const items = await runSearch(db, text, 50);
-    const index = items.findIndex(({ id }) => relevantIds.some((externalId) => idsByExternalId.get(externalId) === id));
-    scores.push(index === -1 ? 0 : 1 / (index + 1));
+    const externalIds = (await runSearch(db, text, 50)).map(({ id }) => externalIdsById.get(id) ?? '');
+    const getReciprocalRank = (rankedIds: string[]): number => {
+      const index = rankedIds.findIndex((id) => relevantIds.includes(id));
+      return index === -1 ? 0 : 1 / (index + 1);
+    };
+    collectionScores.push(getReciprocalRank(externalIds.filter((id) => id.startsWith('aila-'))));
+    libraryScores.push(getReciprocalRank(externalIds));
   }
-  return summarizeScores('Mean reciprocal rank on retrieval/', scores, 0.88);
+  return [
+    summarizeScores('Mean reciprocal rank, among AILA judgments', collectionScores, 0.88),
+    summarizeScores('Mean reciprocal rank, whole library', libraryScores, 0.88),
+  ];
 }
 
 async function samplePastedQueries(db: Database): Promise<string[]> {

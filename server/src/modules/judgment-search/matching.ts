@@ -33,6 +33,8 @@ const MAX_KEYWORD_COUNT = 4;
 const MAX_POSTING_COUNT = 25_000;
 /** Higher, because reading a posting costs less than verifying a candidate that it would exclude. */
 const MAX_PHRASE_POSTING_COUNT = 50_000;
+const MAX_PHRASE_HASH_COUNT = 32;
+const MAX_SEEK_COUNT = 2000;
 
 const NO_MATCHES: Matches = { documentIds: [], totalCount: 0 };
 
@@ -60,20 +62,26 @@ function selectScannedTerms(
   return scannedTerms;
 }
 
+/** With a rare required term, seeking its documents is faster than reading the other terms' whole posting lists. */
+function buildSeekCondition(requiredTerm: WeightedTerm | undefined): SQL {
+  return requiredTerm && requiredTerm.documentCount <= MAX_SEEK_COUNT
+    ? sql`posting.document_id = any(array(select document_id from ${searchPostings} where term_id = ${requiredTerm.id}))`
+    : sql`true`;
+}
+
 /** A scalar subquery runs once per candidate and stops at the outer limit. `EXISTS` may become a full scan. */
-function buildPhraseCondition(words: string[]): SQL {
-  const hasEveryWordPair = sql`(
-    select 1 = all(
-      select get_bit(bits, hash % (octet_length(bits) * 8))
-      from unnest(${sql.param(getWordPairHashes(words))}::integer[]) hash
-    )
-    from ${searchPhraseFilters} phrase_filter where phrase_filter.document_id = candidate.document_id
-  )`;
+function buildPhraseCondition(phrases: string[][]): SQL {
+  const hashes = phrases.flatMap(getWordPairHashes).slice(0, MAX_PHRASE_HASH_COUNT);
   return sql`(
-    select true from ${searchPassages} passage
-    where ${hasEveryWordPair} and passage.document_id = candidate.document_id
-      and passage.words @@ ${formatPhraseQuery(words)}::tsquery
-    limit 1
+    select bool_and((
+      select true from ${searchPassages} passage
+      where passage.document_id = phrase_filter.document_id and passage.words @@ phrase
+      limit 1
+    ) is not null)
+    from ${searchPhraseFilters} phrase_filter, unnest(${sql.param(phrases.map(formatPhraseQuery))}::tsquery[]) phrase
+    where phrase_filter.document_id = candidate.document_id and 1 = all(
+      select get_bit(bits, hash % (octet_length(bits) * 8)) from unnest(${sql.param(hashes)}::integer[]) hash
+    )
   )`;
 }
 
@@ -110,7 +118,7 @@ async function matchDocuments(db: Database, search: Search, keywords: string[], 
         ${sql.param(scannedTerms.map(({ weight }) => weight))}::float8[],
         ${sql.param(scannedTerms.map(isRequired))}::boolean[]
       ) as term(id, weight, is_required)
-      join ${searchPostings} posting on posting.term_id = term.id
+      join ${searchPostings} posting on posting.term_id = term.id and ${buildSeekCondition(terms.find(isRequired))}
       group by document_id
       having count(*) filter (where is_required) = ${requiredTerms.size}
         and document_id <> all(${sql.param(namedIds)}::integer[])
@@ -121,7 +129,7 @@ async function matchDocuments(db: Database, search: Search, keywords: string[], 
       order by ${SORT_ORDERS[request.sort]}
     )
     select document_id as "documentId", candidate_count as "candidateCount" from candidate
-    where ${sql.join([sql`true`, ...query.phrases.map(buildPhraseCondition)], sql` and `)}
+    where ${query.phrases.length > 0 ? buildPhraseCondition(query.phrases) : sql`true`}
     order by ${SORT_ORDERS[request.sort]}
     limit ${rowLimit}
   `);
