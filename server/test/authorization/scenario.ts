@@ -1,11 +1,17 @@
-import { randomUUID } from 'node:crypto';
 import { signedOutClient } from '../support/client.js';
 import { createFirm } from '../support/firms.js';
 import { createJob } from '../support/jobs.js';
-import { createMember, insertConnection, insertFollow, type TestMember } from '../support/members.js';
+import {
+  createMember,
+  insertConnection,
+  insertFollow,
+  type MemberOptions,
+  type TestMember,
+} from '../support/members.js';
 import { createMessage } from '../support/messages.js';
 import { publishComment, publishPost, publishReel, publishStory } from '../support/posts.js';
 import { castVote, createAnswer, createQuestion } from '../support/questions.js';
+import { addToStorage } from '../support/storage.js';
 import { createUpload } from '../support/uploads.js';
 
 /** The blocked member was a connection and a follower until the block. */
@@ -29,11 +35,7 @@ async function createFiles(subject: TestMember) {
     issuingBody: 'Sample Bar',
     certificateUploadId: certificate.uploadId,
   });
-  await subject.post('/storage/files', {
-    clientId: randomUUID(),
-    name: storedFile.name,
-    uploadId: storedFile.uploadId,
-  });
+  await addToStorage(subject, storedFile);
   return { photo, certificate, storedFile };
 }
 
@@ -54,7 +56,7 @@ async function createPosts(subject: TestMember, peer: TestMember) {
 }
 
 /** A member with content in every area, and one viewer of each kind. `peer` is a connection who is not a viewer. */
-export async function createScenario(subjectOptions: Parameters<typeof createMember>[0]) {
+export async function createScenario(subjectOptions: MemberOptions) {
   const subject = await createMember({ name: 'Sana Idris', practiceAreas: ['Tax'], ...subjectOptions });
   const viewers = await createViewers(subject);
   const peer = await createMember();

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import { signedOutClient } from './client.js';
-import { createFirm } from './firms.js';
+import { buildFirmBody, createFirm } from './firms.js';
 import { createJob, sendApplication } from './jobs.js';
 import { createJudgment } from './judgments.js';
 import { createMember } from './members.js';
@@ -69,18 +69,8 @@ export async function createActiveMember() {
   await expectSuccess(castVote(colleagueAnswer, 1, member));
   await expectSuccess(acceptAnswer(answeredQuestion, colleagueAnswer));
 
-  const firmBody = {
-    clientId: randomUUID(),
-    name: 'Sole Chambers',
-    location: 'Kochi',
-    about: '',
-    practiceAreas: ['Tax'],
-  };
-  const firm = (
-    await expectSuccess(
-      member.post('/firms', { ...firmBody, logoUploadId: await uploadFile({ purpose: 'avatar', content: image }) }),
-    )
-  ).json();
+  const logoUploadId = await uploadFile({ purpose: 'avatar', content: image });
+  const firm = (await expectSuccess(member.post('/firms', buildFirmBody({ logoUploadId })))).json();
   await createJob(member, { firmId: firm.id });
   await createJob(member);
   await expectSuccess(member.put(`${colleagueFirm.path}/follow`));

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import type { CreateFirmBody, Firm } from '../../src/modules/firms/schemas.js';
-import { createMember, type TestMember } from './members.js';
+import { createMember, type MemberOptions } from './members.js';
 
 export function buildFirmBody(overrides: Partial<CreateFirmBody> = {}): CreateFirmBody {
   return {
@@ -26,27 +26,15 @@ export async function createFirm(overrides: Partial<CreateFirmBody> = {}) {
 
 export type TestFirm = Awaited<ReturnType<typeof createFirm>>;
 
-export async function createFirmMember(firm: TestFirm) {
-  const member = await createMember();
+export async function createFirmMember(firm: TestFirm, options?: MemberOptions) {
+  const member = await createMember(options);
   await firm.admin.put(`${firm.path}/members/${member.id}`);
   await member.put(`${firm.path}/membership`);
   return member;
 }
 
-export async function createFirmAdmin(firm: TestFirm) {
-  const member = await createFirmMember(firm);
+export async function createFirmAdmin(firm: TestFirm, options?: MemberOptions) {
+  const member = await createFirmMember(firm, options);
   await firm.admin.put(`${firm.path}/admins/${member.id}`);
   return member;
-}
-
-/** The ids on the first page of the list at `path`. */
-export async function listItemIds(viewer: TestMember, path: string, query = {}) {
-  const response = await viewer.get(path, query);
-  expect(response.statusCode).toBe(200);
-  return response.json<{ items: { id: string }[] }>().items.map(({ id }) => id);
-}
-
-export async function listNotificationKinds(member: TestMember) {
-  const response = await member.get('/notifications');
-  return response.json<{ items: { kind: string }[] }>().items.map(({ kind }) => kind);
 }

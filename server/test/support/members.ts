@@ -8,7 +8,7 @@ import { createSession, hashToken } from '../../src/modules/auth/sessions.js';
 import { createClient } from './client.js';
 import { testApp } from './test-app.js';
 
-type MemberOptions = Partial<typeof users.$inferInsert> & { plan?: 'free' | 'pro' };
+export type MemberOptions = Partial<typeof users.$inferInsert> & { plan?: 'free' | 'pro' };
 
 export type TestMember = Awaited<ReturnType<typeof createMember>>;
 
@@ -61,3 +61,16 @@ export async function insertBlock(blocker: TestMember, blocked: TestMember) {
     .insert(blocks)
     .values({ blockerId: blocker.id, blockedId: blocked.id, createdAt: testApp.clock.getNow() });
 }
+
+function updateMember({ id }: { id: string }, changes: Partial<typeof users.$inferInsert>) {
+  return testApp.db.update(users).set(changes).where(eq(users.id, id));
+}
+
+export const suspendMember = (member: TestMember) => updateMember(member, { suspendedAt: testApp.clock.getNow() });
+
+export const restoreMember = (member: TestMember) => updateMember(member, { suspendedAt: null });
+
+/** The state between an account's deletion and its purge. */
+export const markMemberDeleted = (member: TestMember) => updateMember(member, { deletedAt: testApp.clock.getNow() });
+
+export const purgeMember = ({ id }: TestMember) => testApp.db.delete(users).where(eq(users.id, id));

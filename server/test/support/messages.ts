@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import type { OutgoingMessage } from '../../src/modules/messages/schemas.js';
-import { createMember, insertConnection, type TestMember } from './members.js';
+import { createMember, insertConnection, type MemberOptions, type TestMember } from './members.js';
 
-export async function createConnectedMembers(senderOptions?: Parameters<typeof createMember>[0]) {
+export async function createConnectedMembers(senderOptions?: MemberOptions) {
   const [sender, recipient] = await Promise.all([createMember(senderOptions), createMember()]);
   await insertConnection(sender, recipient);
   return { sender, recipient };

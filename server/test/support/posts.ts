@@ -46,10 +46,3 @@ export async function createAuthorAndFollower() {
 export async function fetchPost(viewer: TestMember, postId: string) {
   return (await viewer.get(`/posts/${postId}`)).json();
 }
-
-/** The ids of a list's items, from `query.cursor` to its last page. */
-export async function listIds(viewer: TestMember, path: string, query = {}): Promise<string[]> {
-  const { items, nextCursor } = (await viewer.get(path, query)).json();
-  const laterIds = nextCursor ? await listIds(viewer, path, { ...query, cursor: nextCursor }) : [];
-  return [...items.map(({ id }) => id), ...laterIds];
-}

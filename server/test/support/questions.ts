@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { users } from '../../src/db/schema/users.js';
+import { listItemIds } from './lists.js';
 import { createMember } from './members.js';
 import { testApp } from './test-app.js';
 
@@ -44,6 +45,4 @@ export async function getReputation(member) {
   return user.reputation;
 }
 
-export async function listQuestionIds(viewer, query = {}) {
-  return (await viewer.get('/questions', query)).json().items.map(({ id }) => id);
-}
+export const listQuestionIds = (viewer, query = {}) => listItemIds(viewer, '/questions', query);

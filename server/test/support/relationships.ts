@@ -1,11 +1,11 @@
 import { createMember, type TestMember } from './members.js';
 
-export const sendRequest = (sender: TestMember, recipient: TestMember) =>
+export const sendConnectionRequest = (sender: TestMember, recipient: TestMember) =>
   sender.put(`/connection-requests/sent/${recipient.id}`);
 
 export async function createPendingRequest() {
   const [sender, recipient] = await Promise.all([createMember(), createMember()]);
-  await sendRequest(sender, recipient);
+  await sendConnectionRequest(sender, recipient);
   return { sender, recipient };
 }
 
@@ -14,5 +14,3 @@ export const getProfile = async (viewer: TestMember, member = viewer) =>
 
 export const getConnectionStatus = async (viewer: TestMember, member: TestMember) =>
   (await getProfile(viewer, member)).relationship.connectionStatus;
-
-export const getBadgeCounts = async (member: TestMember) => (await member.get('/notifications/counts')).json();

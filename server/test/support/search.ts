@@ -1,6 +1,7 @@
 import { beforeEach, expect } from 'vitest';
 import { judgments } from '../../src/db/schema/judgments.js';
 import type { JudgmentSearchPage } from '../../src/modules/judgment-search/schemas.js';
+import { listItemIds } from './lists.js';
 import { createMember, type TestMember } from './members.js';
 import { setUpTestApp, testApp } from './test-app.js';
 
@@ -26,8 +27,5 @@ export async function searchIds(query: string, parameters = {}) {
   return items.map(({ id }) => id);
 }
 
-export async function searchAllPages(query: string, parameters: object): Promise<string[]> {
-  const { items, nextCursor } = await searchLibrary(query, parameters);
-  const laterIds = nextCursor ? await searchAllPages(query, { ...parameters, cursor: nextCursor }) : [];
-  return [...items.map(({ id }) => id), ...laterIds];
-}
+export const searchAllPages = (query: string, parameters: object) =>
+  listItemIds(freeMember, '/judgments', { query, ...parameters });

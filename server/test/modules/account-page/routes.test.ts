@@ -5,11 +5,11 @@ import { developmentSettings } from '../../../dev/settings.js';
 import { buildApp } from '../../../src/app.js';
 import { openDatabase } from '../../../src/db/client.js';
 import { findUserByEmail } from '../../../src/modules/auth/credentials.js';
+import { PASSWORD } from '../../support/auth.js';
 import { createMember } from '../../support/members.js';
 import { setUpTestApp, testApp } from '../../support/test-app.js';
 import { createUpload } from '../../support/uploads.js';
 
-const PASSWORD = 'correct horse battery';
 const SIGN_IN_FORM = 'action="/account/sign-in"';
 const httpsOptions = { settings: { ...developmentSettings, requiresHttps: true }, trustedProxies: '127.0.0.1' };
 

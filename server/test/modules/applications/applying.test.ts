@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { createFirm, createFirmAdmin, listItemIds, listNotificationKinds } from '../../support/firms.js';
+import { createFirm, createFirmAdmin } from '../../support/firms.js';
 import { createApplication, createJob, sendApplication, type TestJob } from '../../support/jobs.js';
-import { createMember, type TestMember } from '../../support/members.js';
+import { listItemIds } from '../../support/lists.js';
+import { createMember, insertBlock, type TestMember } from '../../support/members.js';
+import { listNotificationKinds } from '../../support/notifications.js';
+import { getUsedBytes } from '../../support/storage.js';
 import { setUpTestApp, testApp } from '../../support/test-app.js';
 import { createUpload, listBlobKeys } from '../../support/uploads.js';
 
@@ -143,5 +146,33 @@ describe('withdrawing', () => {
     const { path } = await createApplication(job);
 
     expect((await job.poster.put(`${path}/withdrawal`)).statusCode).toBe(404);
+  });
+});
+
+describe('an application whose poster blocks the applicant', () => {
+  async function createBlockedApplication() {
+    const application = await createApplication(job);
+    await insertBlock(job.poster, application.applicant);
+    return application;
+  }
+
+  it("stays in the applicant's list without its job", async () => {
+    const { id, applicant: blockedApplicant } = await createBlockedApplication();
+
+    expect((await blockedApplicant.get('/account/applications')).json().items).toMatchObject([{ id, job: null }]);
+  });
+
+  it('opens without its job', async () => {
+    const { path, applicant: blockedApplicant } = await createBlockedApplication();
+
+    expect((await blockedApplicant.get(path)).json()).toMatchObject({ job: null, note: 'Cover note' });
+  });
+
+  it('frees its CV when it is withdrawn', async () => {
+    const { path, applicant: blockedApplicant } = await createBlockedApplication();
+
+    await blockedApplicant.put(`${path}/withdrawal`);
+
+    expect(await getUsedBytes(blockedApplicant)).toBe(0);
   });
 });

@@ -1,15 +1,11 @@
-import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { removeJob } from '../../../src/modules/jobs/service.js';
-import {
-  createFirm,
-  createFirmAdmin,
-  createFirmMember,
-  listItemIds,
-  listNotificationKinds,
-} from '../../support/firms.js';
+import { createFirm, createFirmAdmin, createFirmMember } from '../../support/firms.js';
 import { createApplication, createJob } from '../../support/jobs.js';
+import { listItemIds } from '../../support/lists.js';
 import { createMember, insertBlock, type TestMember } from '../../support/members.js';
+import { listNotificationKinds } from '../../support/notifications.js';
+import { addToStorage, deleteEntry } from '../../support/storage.js';
 import { setUpTestApp, testApp } from '../../support/test-app.js';
 import { downloadUpload, listBlobKeys, SAMPLE_PDF } from '../../support/uploads.js';
 
@@ -28,12 +24,19 @@ async function createFirmApplication() {
 type FirmApplication = Awaited<ReturnType<typeof createFirmApplication>>;
 
 describe('status', () => {
-  it.each(['viewed', 'shortlisted', 'rejected'])('shows and notifies the applicant of %s', async (status) => {
+  it.each(['viewed', 'shortlisted', 'rejected'])('shows the applicant %s', async (status) => {
     const { applicant, setStatus } = await createFirmApplication();
 
     await setStatus(status);
 
     expect((await applicant.get('/account/applications')).json().items).toMatchObject([{ status }]);
+  });
+
+  it.each(['viewed', 'shortlisted', 'rejected'])('notifies the applicant of %s', async (status) => {
+    const { applicant, setStatus } = await createFirmApplication();
+
+    await setStatus(status);
+
     expect(await listNotificationKinds(applicant)).toEqual([`application_${status}`]);
   });
 
@@ -62,13 +65,21 @@ describe('status', () => {
     expect((await setStatus('shortlisted', applicant)).statusCode).toBe(403);
   });
 
-  it('filters and counts applicants by status', async () => {
+  it('filters applicants by status', async () => {
     const { id, job, setStatus } = await createFirmApplication();
     await createApplication(job);
 
     await setStatus('shortlisted');
 
     expect(await listItemIds(job.poster, `${job.path}/applications`, { status: 'shortlisted' })).toEqual([id]);
+  });
+
+  it('counts all applicants and the new ones', async () => {
+    const { job, setStatus } = await createFirmApplication();
+    await createApplication(job);
+
+    await setStatus('shortlisted');
+
     expect((await job.poster.get(job.path)).json().applicants).toEqual({ totalCount: 2, newCount: 1 });
   });
 });
@@ -131,13 +142,9 @@ describe('access', () => {
 describe('CV', () => {
   it('stays readable after the applicant deletes it from Storage', async () => {
     const { job, applicant, cvUploadId } = await createApplication(await createJob(await createMember()));
-    const entry = await applicant.post('/storage/files', {
-      clientId: randomUUID(),
-      name: 'CV.pdf',
-      uploadId: cvUploadId,
-    });
+    const entry = (await addToStorage(applicant, { uploadId: cvUploadId, name: 'CV.pdf' })).json();
 
-    const deletion = await applicant.delete(`/storage/entries/${entry.json().id}`);
+    const deletion = await deleteEntry(applicant, entry);
 
     expect(deletion.statusCode).toBe(204);
     expect((await downloadUpload(job.poster, cvUploadId)).rawPayload).toEqual(SAMPLE_PDF);

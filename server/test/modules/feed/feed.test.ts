@@ -1,15 +1,14 @@
-import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
-import { users } from '../../../src/db/schema/users.js';
-import { createMember, insertBlock, insertConnection, insertFollow } from '../../support/members.js';
+import { listItemIds } from '../../support/lists.js';
 import {
-  createAuthorAndFollower,
-  listIds,
-  publishPost,
-  publishReel,
-  publishStory,
-  sendPost,
-} from '../../support/posts.js';
+  createMember,
+  insertBlock,
+  insertConnection,
+  insertFollow,
+  markMemberDeleted,
+  suspendMember,
+} from '../../support/members.js';
+import { createAuthorAndFollower, publishPost, publishReel, publishStory, sendPost } from '../../support/posts.js';
 import { setUpTestApp, testApp } from '../../support/test-app.js';
 import { downloadUpload } from '../../support/uploads.js';
 
@@ -26,7 +25,7 @@ describe('contents', () => {
     await publishStory(author);
     await publishPost(await createMember());
 
-    expect(await listIds(follower, '/feed')).toEqual([peerPost.id, reel.id, ownPost.id]);
+    expect(await listItemIds(follower, '/feed')).toEqual([peerPost.id, reel.id, ownPost.id]);
   });
 
   it('lists a post once when its author is both followed and connected', async () => {
@@ -34,7 +33,7 @@ describe('contents', () => {
     await insertConnection(follower, author);
     const post = await publishPost(author);
 
-    expect(await listIds(follower, '/feed')).toEqual([post.id]);
+    expect(await listItemIds(follower, '/feed')).toEqual([post.id]);
   });
 
   it('lists only reels under /reels', async () => {
@@ -42,7 +41,7 @@ describe('contents', () => {
     const reel = await publishReel(author);
     await publishPost(author);
 
-    expect(await listIds(follower, '/reels')).toEqual([reel.id]);
+    expect(await listItemIds(follower, '/reels')).toEqual([reel.id]);
   });
 });
 
@@ -55,11 +54,11 @@ describe('pagination', () => {
     testApp.clock.advanceTime(1000);
     const sixthPost = await publishPost(author);
 
-    const laterIds = await listIds(follower, '/feed', { limit: 2, cursor: firstPage.nextCursor });
+    const laterIds = await listItemIds(follower, '/feed', { limit: 2, cursor: firstPage.nextCursor });
 
     const expectedIds = responses.map((response) => response.json().id).sort();
     expect([...firstPage.items.map(({ id }) => id), ...laterIds].sort()).toEqual(expectedIds);
-    expect((await listIds(follower, '/feed'))[0]).toBe(sixthPost.id);
+    expect((await listItemIds(follower, '/feed'))[0]).toBe(sixthPost.id);
   });
 
   it.each([1, 2, 3, 7])('merges unevenly active authors in order at page size %i', async (limit) => {
@@ -72,7 +71,7 @@ describe('pagination', () => {
       await publishPost(authors[4 - authorIndex], { visibility: 'connections' });
     }
 
-    expect(await listIds(follower, '/feed', { limit })).toEqual(expectedIds);
+    expect(await listItemIds(follower, '/feed', { limit })).toEqual(expectedIds);
   });
 });
 
@@ -82,9 +81,9 @@ describe('visibility', () => {
     const post = await publishPost(author);
     const reel = await publishReel(author, { visibility: 'connections' });
 
-    expect(await listIds(follower, '/feed')).toEqual([post.id]);
-    expect(await listIds(follower, '/reels')).toEqual([]);
-    expect(await listIds(follower, `/members/${author.id}/posts`)).toEqual([post.id]);
+    expect(await listItemIds(follower, '/feed')).toEqual([post.id]);
+    expect(await listItemIds(follower, '/reels')).toEqual([]);
+    expect(await listItemIds(follower, `/members/${author.id}/posts`)).toEqual([post.id]);
     expect((await follower.get(`/posts/${reel.id}`)).statusCode).toBe(404);
     expect((await downloadUpload(follower, reel.media[0].uploadId)).statusCode).toBe(404);
   });
@@ -103,25 +102,25 @@ describe('visibility', () => {
 
     await insertBlock(author, follower);
 
-    expect(await listIds(follower, '/feed')).toEqual([]);
+    expect(await listItemIds(follower, '/feed')).toEqual([]);
   });
 
-  it.each(['deletedAt', 'suspendedAt'])('hides the posts of an author with %s set', async (column) => {
+  it.each([
+    ['deleted', markMemberDeleted],
+    ['suspended', suspendMember],
+  ])('hides the posts of a %s author', async (_state, deactivateMember) => {
     const { author, follower } = await createAuthorAndFollower();
     await publishPost(author);
 
-    await testApp.db
-      .update(users)
-      .set({ [column]: new Date() })
-      .where(eq(users.id, author.id));
+    await deactivateMember(author);
 
-    expect(await listIds(follower, '/feed')).toEqual([]);
+    expect(await listItemIds(follower, '/feed')).toEqual([]);
   });
 
   it('lists no posts on a connections-only profile for other members', async () => {
     const author = await createMember({ profileVisibility: 'connections' });
     await publishPost(author);
 
-    expect(await listIds(await createMember(), `/members/${author.id}/posts`)).toEqual([]);
+    expect(await listItemIds(await createMember(), `/members/${author.id}/posts`)).toEqual([]);
   });
 });

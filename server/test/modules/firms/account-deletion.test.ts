@@ -2,18 +2,14 @@ import { eq } from 'drizzle-orm';
 import { expect, it } from 'vitest';
 import { firms } from '../../../src/db/schema/firms.js';
 import { jobs } from '../../../src/db/schema/jobs.js';
-import { users } from '../../../src/db/schema/users.js';
-import { buildFirmBody, createFirm, createFirmAdmin, createFirmMember, listItemIds } from '../../support/firms.js';
+import { buildFirmBody, createFirm, createFirmAdmin, createFirmMember } from '../../support/firms.js';
 import { createApplication, createJob } from '../../support/jobs.js';
-import { createMember, type TestMember } from '../../support/members.js';
+import { listItemIds } from '../../support/lists.js';
+import { createMember, markMemberDeleted, purgeMember } from '../../support/members.js';
 import { setUpTestApp, testApp } from '../../support/test-app.js';
 import { createUpload, downloadUpload } from '../../support/uploads.js';
 
 setUpTestApp();
-
-const markMemberDeleted = ({ id }: TestMember) =>
-  testApp.db.update(users).set({ deletedAt: new Date() }).where(eq(users.id, id));
-const purgeMember = ({ id }: TestMember) => testApp.db.delete(users).where(eq(users.id, id));
 
 it('hides a firm and its jobs as soon as its only admin deletes their account', async () => {
   const firm = await createFirm();

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { convertNameToSlug } from '../../../src/modules/firms/slug.js';
-import { buildFirmBody, createFirm, createFirmAdmin, createFirmMember, listItemIds } from '../../support/firms.js';
+import { buildFirmBody, createFirm, createFirmAdmin, createFirmMember } from '../../support/firms.js';
+import { listItemIds } from '../../support/lists.js';
 import { createMember, insertBlock } from '../../support/members.js';
 import { setUpTestApp } from '../../support/test-app.js';
 import { createUpload, downloadUpload, listBlobKeys } from '../../support/uploads.js';
@@ -45,6 +46,15 @@ describe('creating a firm', () => {
 
     const [firmId] = await listItemIds(member, '/account/firms');
     expect(responses.map((response) => response.json().id)).toEqual([firmId, firmId]);
+  });
+
+  it('keeps a change that is sent with a repeated clientId', async () => {
+    const body = buildFirmBody();
+    const { id, admin } = await createFirm(body);
+
+    const response = await admin.post('/firms', { ...body, about: 'Tax appeals' });
+
+    expect(response.json()).toMatchObject({ id, about: 'Tax appeals' });
   });
 
   it('gives concurrent firms with the same name distinct slugs', async () => {

@@ -1,14 +1,10 @@
 import { describe, expect, it } from 'vitest';
 import { firmMembers } from '../../../src/db/schema/firms.js';
 import { MAX_PENDING_INVITATIONS } from '../../../src/modules/firms/membership.js';
-import {
-  createFirm,
-  createFirmAdmin,
-  createFirmMember,
-  listItemIds,
-  listNotificationKinds,
-} from '../../support/firms.js';
+import { createFirm, createFirmAdmin, createFirmMember } from '../../support/firms.js';
+import { listItemIds } from '../../support/lists.js';
 import { createMember, insertBlock } from '../../support/members.js';
+import { listNotificationKinds } from '../../support/notifications.js';
 import { setUpTestApp, testApp } from '../../support/test-app.js';
 
 setUpTestApp();
@@ -95,13 +91,21 @@ describe('join requests', () => {
     expect(await listNotificationKinds(firm.admin)).toEqual(['firm_join_request']);
   });
 
-  it('lists and notifies an approved member', async () => {
+  it('lists an approved member', async () => {
     const { member, addMember, joinFirm, listMemberIds } = await createCandidate();
     await joinFirm();
 
     await addMember();
 
     expect(await listMemberIds()).toContain(member.id);
+  });
+
+  it('notifies an approved member', async () => {
+    const { member, addMember, joinFirm } = await createCandidate();
+    await joinFirm();
+
+    await addMember();
+
     expect(await listNotificationKinds(member)).toEqual(['firm_joined']);
   });
 

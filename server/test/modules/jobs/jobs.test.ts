@@ -1,8 +1,9 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { jobs } from '../../../src/db/schema/jobs.js';
 import type { CreateJobBody } from '../../../src/modules/jobs/schemas.js';
-import { buildFirmBody, createFirm, createFirmAdmin, createFirmMember, listItemIds } from '../../support/firms.js';
+import { buildFirmBody, createFirm, createFirmAdmin, createFirmMember } from '../../support/firms.js';
 import { buildJobBody, createJob } from '../../support/jobs.js';
+import { listItemIds } from '../../support/lists.js';
 import { createMember, insertBlock, type TestMember } from '../../support/members.js';
 import { setUpTestApp, testApp } from '../../support/test-app.js';
 
@@ -24,6 +25,13 @@ describe('posting and editing', () => {
     const [job] = await Promise.all([createJob(poster, body), createJob(poster, body)]);
 
     expect(await listItemIds(viewer, '/jobs')).toEqual([job.id]);
+  });
+
+  it('keeps a change that is sent with a repeated clientId', async () => {
+    const body = buildJobBody();
+    const { id } = await createJob(poster, body);
+
+    expect(await createJob(poster, { ...body, pay: '₹9 lakh' })).toMatchObject({ id, pay: '₹9 lakh' });
   });
 
   it('credits a firm job to the firm, not to its poster', async () => {

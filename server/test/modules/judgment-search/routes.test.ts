@@ -1,9 +1,8 @@
-import { eq } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
-import { judgments } from '../../../src/db/schema/judgments.js';
 import type { JudgmentRecord } from '../../../src/modules/judgment-import/record.js';
 import { MAX_QUERY_LENGTH } from '../../../src/modules/judgment-search/schemas.js';
 import { encodeCursor } from '../../../src/utils/pagination.js';
+import { withdrawJudgment } from '../../support/citations.js';
 import { signedOutClient } from '../../support/client.js';
 import { createJudgment } from '../../support/judgments.js';
 import { freeMember, searchAllPages, searchIds, searchLibrary, setUpEmptyLibrary } from '../../support/search.js';
@@ -13,7 +12,7 @@ setUpEmptyLibrary();
 
 async function createWithdrawnJudgment(overrides: Partial<JudgmentRecord>) {
   const { id } = await createJudgment(overrides);
-  await testApp.db.update(judgments).set({ withdrawnAt: testApp.clock.getNow() }).where(eq(judgments.id, id));
+  await withdrawJudgment(id);
 }
 
 describe.each(['', 'licence', '"warehousing licence"'])('with the query %j', (query) => {

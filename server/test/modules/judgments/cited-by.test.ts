@@ -1,8 +1,8 @@
 import { beforeEach, expect, it } from 'vitest';
 import { createUniqueCitation, withdrawJudgment } from '../../support/citations.js';
 import { createJudgment } from '../../support/judgments.js';
+import { listItemIds } from '../../support/lists.js';
 import { createMember, type TestMember } from '../../support/members.js';
-import { listIds } from '../../support/posts.js';
 import { setUpTestApp } from '../../support/test-app.js';
 
 setUpTestApp();
@@ -51,7 +51,10 @@ it('pages newest first', async () => {
   const older = await createCitingJudgment({ decidedOn: '2021-01-01' });
   const newer = await createCitingJudgment({ decidedOn: '2022-01-01' });
 
-  expect(await listIds(viewer, `/judgments/${cited.id}/citing-judgments`, { limit: 1 })).toEqual([newer.id, older.id]);
+  expect(await listItemIds(viewer, `/judgments/${cited.id}/citing-judgments`, { limit: 1 })).toEqual([
+    newer.id,
+    older.id,
+  ]);
 });
 
 it('gives no paragraph of a locked judgment', async () => {

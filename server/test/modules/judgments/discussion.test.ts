@@ -1,11 +1,16 @@
-import { eq } from 'drizzle-orm';
 import { beforeEach, expect, it } from 'vitest';
-import { users } from '../../../src/db/schema/users.js';
 import { recordMentions } from '../../../src/modules/citations/mentions.js';
 import { createUniqueCitation } from '../../support/citations.js';
 import { createJudgment, type TestJudgment } from '../../support/judgments.js';
-import { createMember, insertBlock, insertConnection, type TestMember } from '../../support/members.js';
-import { listIds, publishPost } from '../../support/posts.js';
+import { listItemIds } from '../../support/lists.js';
+import {
+  createMember,
+  insertBlock,
+  insertConnection,
+  markMemberDeleted,
+  type TestMember,
+} from '../../support/members.js';
+import { publishPost } from '../../support/posts.js';
 import { createAnswer, createQuestion, QUESTION_BODY } from '../../support/questions.js';
 import { setUpTestApp, testApp } from '../../support/test-app.js';
 
@@ -50,7 +55,7 @@ it('pages quotes and typed citations together, each source once and newest first
   const quotingAndCitingPost = await publishPost(author, { text, quotedParagraphId });
   const citingQuestion = await createQuestion({ body: text });
 
-  const ids = await listIds(viewer, `/judgments/${judgment.id}/discussion`, { limit: 2 });
+  const ids = await listItemIds(viewer, `/judgments/${judgment.id}/discussion`, { limit: 2 });
 
   expect(ids).toEqual([citingQuestion.id, quotingAndCitingPost.id, quotingPost.id]);
 });
@@ -87,7 +92,7 @@ it("does not name the author of a deleted member's answered question", async () 
   const question = await createQuestion({ author, body: text });
   await createAnswer(question);
 
-  await testApp.db.update(users).set({ deletedAt: testApp.clock.getNow() }).where(eq(users.id, author.id));
+  await markMemberDeleted(author);
 
   expect(await listDiscussion()).toMatchObject([{ id: question.id, author: null }]);
 });

@@ -6,8 +6,8 @@ import { summaries } from '../../../src/db/schema/summaries.js';
 import { encodeCursor } from '../../../src/utils/pagination.js';
 import { createUniqueCitation, withdrawJudgment } from '../../support/citations.js';
 import { createJudgment } from '../../support/judgments.js';
+import { listItemIds } from '../../support/lists.js';
 import { createMember } from '../../support/members.js';
-import { listIds } from '../../support/posts.js';
 import { setUpTestApp, testApp } from '../../support/test-app.js';
 
 setUpTestApp();
@@ -81,7 +81,7 @@ describe('lock', () => {
   it('gives a Pro member the paragraphs', async () => {
     const { id, paragraphs } = await createJudgment({ isFree: false });
 
-    const paragraphIds = await listIds(await createMember({ plan: 'pro' }), `/judgments/${id}/paragraphs`);
+    const paragraphIds = await listItemIds(await createMember({ plan: 'pro' }), `/judgments/${id}/paragraphs`);
 
     expect(paragraphIds).toEqual(paragraphs.map((paragraph) => paragraph.id));
   });
@@ -92,7 +92,7 @@ describe('paragraphs', () => {
     const text = Array.from({ length: 600 }, (_, index) => `${index + 1}. The court heard the parties.`).join('\n');
     const { id, paragraphs } = await createJudgment({ text });
 
-    const paragraphIds = await listIds(await createMember(), `/judgments/${id}/paragraphs`);
+    const paragraphIds = await listItemIds(await createMember(), `/judgments/${id}/paragraphs`);
 
     expect(paragraphIds).toHaveLength(600);
     expect(paragraphIds).toEqual(paragraphs.map((paragraph) => paragraph.id));

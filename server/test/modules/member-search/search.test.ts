@@ -1,8 +1,8 @@
 import { beforeAll, expect, it } from 'vitest';
 import { users } from '../../../src/db/schema/users.js';
 import { ONBOARDING_BODY } from '../../support/auth.js';
+import { listItemIds } from '../../support/lists.js';
 import { createMember, insertConnection, type TestMember } from '../../support/members.js';
-import { listIds } from '../../support/posts.js';
 import { setUpTestApp, testApp } from '../../support/test-app.js';
 
 setUpTestApp();
@@ -76,7 +76,7 @@ it('lists each match once across pages', async () => {
   const names = ['Yash Sharma', 'Yash Sharma', 'Yash Sharma', 'Sharmaine Lobo', 'Uma Sarma'];
   const members = await Promise.all(names.map((name) => createMember({ name })));
 
-  const memberIds = await listIds(viewer, '/members', { query: 'sharma', limit: 2 });
+  const memberIds = await listItemIds(viewer, '/members', { query: 'sharma', limit: 2 });
 
   expect(memberIds.sort()).toEqual(members.map(({ id }) => id).sort());
 });

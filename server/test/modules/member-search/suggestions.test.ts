@@ -1,8 +1,8 @@
 import { beforeEach, expect, it } from 'vitest';
 import { users } from '../../../src/db/schema/users.js';
+import { listItemIds } from '../../support/lists.js';
 import { createMember, insertBlock, insertConnection } from '../../support/members.js';
-import { listIds } from '../../support/posts.js';
-import { sendRequest } from '../../support/relationships.js';
+import { sendConnectionRequest } from '../../support/relationships.js';
 import { setUpTestApp, testApp } from '../../support/test-app.js';
 
 setUpTestApp();
@@ -44,18 +44,18 @@ it('does not reveal a hidden connection list', async () => {
 
 it.each([
   ['blocked the viewer', insertBlock],
-  ['sent the viewer a request', sendRequest],
+  ['sent the viewer a request', sendConnectionRequest],
 ])('omits a member who %s', async (_description, performAction) => {
   const { viewer, candidate } = await createMutualConnection();
 
   await performAction(candidate, viewer);
 
-  expect(await listIds(viewer, '/members/suggestions')).toEqual([]);
+  expect(await listItemIds(viewer, '/members/suggestions')).toEqual([]);
 });
 
 it('omits a profile that is limited to connections', async () => {
   const viewer = await createMember();
   await createMember({ profileVisibility: 'connections' });
 
-  expect(await listIds(viewer, '/members/suggestions')).toEqual([]);
+  expect(await listItemIds(viewer, '/members/suggestions')).toEqual([]);
 });

@@ -1,10 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { posts } from '../../../src/db/schema/posts.js';
 import { createJudgment } from '../../support/judgments.js';
 import { createMember, insertConnection, type TestMember } from '../../support/members.js';
 import { buildOutgoingMessage, createConnectedMembers, createMessage, listMessages } from '../../support/messages.js';
+import { publishPost } from '../../support/posts.js';
 import { connectSocket, waitForEvent } from '../../support/sockets.js';
 import { setUpTestApp, testApp } from '../../support/test-app.js';
 import { signedOutClient } from '../../support/client.js';
@@ -55,20 +55,15 @@ describe('a file', () => {
 });
 
 describe('a connections-only post', () => {
-  async function insertPrivatePost(...viewers: TestMember[]) {
+  async function publishPrivatePost(...viewers: TestMember[]) {
     const author = await createMember({ name: 'Sana Idris' });
     await Promise.all(viewers.map((viewer) => insertConnection(author, viewer)));
-    const values = { authorId: author.id, clientId: randomUUID(), text: 'A private note', createdAt: new Date() };
-    const [post] = await testApp.db
-      .insert(posts)
-      .values({ ...values, visibility: 'connections' })
-      .returning();
-    return post.id;
+    return (await publishPost(author, { text: 'A private note', visibility: 'connections' })).id;
   }
 
   it('is shown to a recipient who may see it', async () => {
     const { sender, recipient } = await createConnectedMembers();
-    const postId = await insertPrivatePost(sender, recipient);
+    const postId = await publishPrivatePost(sender, recipient);
 
     await createMessage(sender, recipient, { postId });
 
@@ -80,7 +75,7 @@ describe('a connections-only post', () => {
     const { sender, recipient } = await createConnectedMembers();
     const event = waitForEvent(await connectSocket(recipient.accessToken), 'message:new');
 
-    await createMessage(sender, recipient, { postId: await insertPrivatePost(sender) });
+    await createMessage(sender, recipient, { postId: await publishPrivatePost(sender) });
 
     expect(await event).toMatchObject({ kind: 'post', post: null });
     expect(await listMessages(recipient, sender)).toEqual([await event]);
@@ -88,7 +83,7 @@ describe('a connections-only post', () => {
 
   it('cannot be shared by a sender who may not see it', async () => {
     const { sender, recipient } = await createConnectedMembers();
-    const postId = await insertPrivatePost(recipient);
+    const postId = await publishPrivatePost(recipient);
 
     const response = await sender.post('/messages', buildOutgoingMessage(recipient, { postId }));
 
@@ -97,7 +92,7 @@ describe('a connections-only post', () => {
 
   it('does not fail a retry once it is deleted', async () => {
     const { sender, recipient } = await createConnectedMembers();
-    const postId = await insertPrivatePost(sender);
+    const postId = await publishPrivatePost(sender);
     const { id, clientId } = await createMessage(sender, recipient, { postId });
     await testApp.db.delete(posts).where(eq(posts.id, postId));
 

@@ -64,10 +64,10 @@ it('keeps createdAt in sequence order when the server clock moves back', async (
   expect(secondMessage.createdAt).toBe(firstMessage.createdAt);
 });
 
-it('refuses a stranger, the sender and an unknown id alike', async () => {
-  const [sender, stranger] = await Promise.all([createMember(), createMember()]);
+it('refuses an unconnected member, the sender and an unknown id alike', async () => {
+  const [sender, unconnectedMember] = await Promise.all([createMember(), createMember()]);
 
-  for (const recipient of [stranger, sender, { id: randomUUID() }]) {
+  for (const recipient of [unconnectedMember, sender, { id: randomUUID() }]) {
     const response = await sender.post('/messages', buildOutgoingMessage(recipient));
     expect([response.statusCode, response.json().code]).toEqual([403, 'not_connected']);
   }

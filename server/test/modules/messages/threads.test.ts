@@ -1,8 +1,14 @@
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { connections } from '../../../src/db/schema/relationships.js';
-import { users } from '../../../src/db/schema/users.js';
-import { createMember, insertBlock, insertConnection } from '../../support/members.js';
+import {
+  createMember,
+  insertBlock,
+  insertConnection,
+  markMemberDeleted,
+  purgeMember,
+  suspendMember,
+} from '../../support/members.js';
 import {
   createConnectedMembers,
   createMessage,
@@ -80,25 +86,22 @@ describe('a thread', () => {
     const { sender, recipient } = await createConnectedMembers();
     await createMessage(sender, recipient);
 
-    await testApp.db.update(users).set({ suspendedAt: new Date() }).where(eq(users.id, sender.id));
+    await suspendMember(sender);
 
     expect(await listMessages(recipient, sender)).toEqual([]);
   });
 });
 
 describe.each([
-  [
-    'is marked as deleted',
-    (id: string) => testApp.db.update(users).set({ deletedAt: new Date() }).where(eq(users.id, id)),
-  ],
-  ['is purged', (id: string) => testApp.db.delete(users).where(eq(users.id, id))],
+  ['is marked as deleted', markMemberDeleted],
+  ['is purged', purgeMember],
 ])('when the sender of two unread messages %s', (_description, deleteAccount) => {
   async function setUpDeletedSender() {
     const { sender, recipient } = await createConnectedMembers();
     await createMessage(recipient, sender, { text: 'Own message' });
     await createMessage(sender, recipient);
     await createMessage(sender, recipient);
-    await deleteAccount(sender.id);
+    await deleteAccount(sender);
     const [thread] = (await recipient.get('/threads')).json().items;
     return { recipient, thread };
   }

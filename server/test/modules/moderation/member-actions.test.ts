@@ -3,7 +3,9 @@ import { beforeAll, expect, it } from 'vitest';
 import { moderationActions } from '../../../src/db/schema/moderation.js';
 import { signIn, signUp } from '../../support/auth.js';
 import { createMember } from '../../support/members.js';
+import { createConnectedMembers, createMessage } from '../../support/messages.js';
 import { publishPost } from '../../support/posts.js';
+import { connectSocket, waitForEvent } from '../../support/sockets.js';
 import { setUpTestApp, testApp } from '../../support/test-app.js';
 
 setUpTestApp();
@@ -35,6 +37,16 @@ it("hides a member's post from suspension until restoration", async () => {
   const afterRestoration = await staff.get(`/posts/${post.id}`);
 
   expect([whileSuspended.statusCode, afterRestoration.statusCode]).toEqual([404, 200]);
+});
+
+it('notifies the open socket of a member who shares a thread with a suspended member', async () => {
+  const { sender, recipient } = await createConnectedMembers();
+  await createMessage(sender, recipient);
+  const event = waitForEvent(await connectSocket(recipient.accessToken), 'relationship:changed');
+
+  await applyAction(sender.id, 'suspend');
+
+  expect(await event).toEqual({ memberId: sender.id });
 });
 
 it('lists a suspended member with the reason', async () => {

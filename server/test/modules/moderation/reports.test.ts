@@ -1,9 +1,10 @@
 import { beforeEach, expect, it } from 'vitest';
 import { reports } from '../../../src/db/schema/moderation.js';
-import { createFirm, listNotificationKinds } from '../../support/firms.js';
+import { createFirm, createFirmAdmin } from '../../support/firms.js';
 import { createJob } from '../../support/jobs.js';
 import { createMember } from '../../support/members.js';
 import { createConnectedMembers, createMessage } from '../../support/messages.js';
+import { listNotificationKinds } from '../../support/notifications.js';
 import { publishComment, publishPost } from '../../support/posts.js';
 import { createAnswer, createQuestion } from '../../support/questions.js';
 import { setUpTestApp, testApp } from '../../support/test-app.js';
@@ -131,6 +132,30 @@ it('hides a report about a staff member from that member', async () => {
   await sendReport('member', staff);
 
   expect(await listReports()).toEqual([]);
+});
+
+it.each([
+  ['firm', async (firm) => firm],
+  ['job', (firm) => createJob(firm.admin, { firmId: firm.id })],
+  ['post', (firm) => publishPost(firm.admin, { firmId: firm.id })],
+])("hides a report about a firm's %s from staff who administer that firm", async (targetType, createTarget) => {
+  const firm = await createFirm();
+  const staffAdmin = await createFirmAdmin(firm, { isStaff: true });
+
+  await sendReport(targetType, await createTarget(firm));
+
+  expect([await listReports(staffAdmin), await listReports()]).toMatchObject([[], [{ targetType }]]);
+});
+
+it('attributes a reported job to a current admin after its poster leaves the firm', async () => {
+  const firm = await createFirm();
+  const formerAdmin = await createFirmAdmin(firm);
+  const job = await createJob(formerAdmin, { firmId: firm.id });
+  await formerAdmin.delete(`${firm.path}/members/${formerAdmin.id}`);
+
+  await sendReport('job', job);
+
+  expect(await listReports()).toMatchObject([{ author: { id: firm.admin.id } }]);
 });
 
 it('refuses the queue to a member who is not staff', async () => {

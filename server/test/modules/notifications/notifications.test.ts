@@ -1,18 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 import { createNotification } from '../../../src/modules/notifications/create.js';
-import { createFirm, listNotificationKinds } from '../../support/firms.js';
+import { createFirm } from '../../support/firms.js';
 import { createApplication, createJob } from '../../support/jobs.js';
 import { createMember, insertBlock, type TestMember } from '../../support/members.js';
+import { getBadgeCounts, listNotificationKinds, listNotifications } from '../../support/notifications.js';
 import { publishComment, publishPost } from '../../support/posts.js';
 import { createAnswer, createQuestion, QUESTION_BODY } from '../../support/questions.js';
-import { createPendingRequest, getBadgeCounts } from '../../support/relationships.js';
+import { createPendingRequest } from '../../support/relationships.js';
 import { connectSocket, waitForEvent } from '../../support/sockets.js';
 import { setUpTestApp, testApp } from '../../support/test-app.js';
 
 setUpTestApp();
 
-const listInbox = async (member: TestMember) => (await member.get('/notifications')).json().items;
 const getUnreadCount = async (member: TestMember) => (await getBadgeCounts(member)).unreadNotificationCount;
 const addFollower = async (member: TestMember) => (await createMember()).put(`/follows/${member.id}`);
 
@@ -22,7 +22,7 @@ it('describes a comment with its author, post and text', async () => {
 
   await publishComment(commenter, post.id, 'See paragraph 24.');
 
-  expect(await listInbox(author)).toMatchObject([
+  expect(await listNotifications(author)).toMatchObject([
     { kind: 'post_commented', actor: { id: commenter.id }, postId: post.id, excerpt: 'See paragraph 24.' },
   ]);
 });
@@ -32,7 +32,9 @@ it('describes an answer with the title of its question', async () => {
 
   await createAnswer(question);
 
-  expect(await listInbox(question.author)).toMatchObject([{ questionId: question.id, excerpt: QUESTION_BODY.title }]);
+  expect(await listNotifications(question.author)).toMatchObject([
+    { questionId: question.id, excerpt: QUESTION_BODY.title },
+  ]);
 });
 
 it('describes an application with the title of its job', async () => {
@@ -40,7 +42,9 @@ it('describes an application with the title of its job', async () => {
 
   const application = await createApplication(job);
 
-  expect(await listInbox(job.poster)).toMatchObject([{ applicationId: application.id, subjectName: job.title }]);
+  expect(await listNotifications(job.poster)).toMatchObject([
+    { applicationId: application.id, subjectName: job.title },
+  ]);
 });
 
 it('describes an invitation with the name of its firm', async () => {
@@ -48,7 +52,7 @@ it('describes an invitation with the name of its firm', async () => {
 
   await firm.admin.put(`${firm.path}/members/${member.id}`);
 
-  expect(await listInbox(member)).toMatchObject([{ firmId: firm.id, subjectName: firm.name }]);
+  expect(await listNotifications(member)).toMatchObject([{ firmId: firm.id, subjectName: firm.name }]);
 });
 
 it('keeps no notification of a blocked commenter or a deleted comment', async () => {
@@ -56,11 +60,12 @@ it('keeps no notification of a blocked commenter or a deleted comment', async ()
   const post = await publishPost(author);
   await publishComment(blockedCommenter, post.id);
   const comment = await publishComment(commenter, post.id);
+  expect(await listNotifications(author)).toHaveLength(2);
 
   await author.put(`/blocks/${blockedCommenter.id}`);
   await commenter.delete(`/comments/${comment.id}`);
 
-  expect(await listInbox(author)).toEqual([]);
+  expect(await listNotifications(author)).toEqual([]);
   expect(await getUnreadCount(author)).toBe(0);
 });
 
@@ -78,18 +83,18 @@ it('emits the id of a new notification to the recipient', async () => {
 
   await addFollower(member);
 
-  const [{ id }] = await listInbox(member);
+  const [{ id }] = await listNotifications(member);
   expect(await event).toEqual({ notificationId: id, kind: 'member_followed' });
 });
 
 it('marks one notification as read', async () => {
   const member = await createMember();
   await Promise.all([addFollower(member), addFollower(member)]);
-  const [{ id }] = await listInbox(member);
+  const [{ id }] = await listNotifications(member);
 
   await member.put(`/notifications/${id}/read`);
 
-  expect(await listInbox(member)).toMatchObject([{ id, isRead: true }, { isRead: false }]);
+  expect(await listNotifications(member)).toMatchObject([{ id, isRead: true }, { isRead: false }]);
 });
 
 it('marks all notifications of one member as read', async () => {
@@ -103,7 +108,7 @@ it('marks all notifications of one member as read', async () => {
 
 it('returns a notification only to its recipient', async () => {
   const { sender, recipient } = await createPendingRequest();
-  const [{ id }] = await listInbox(recipient);
+  const [{ id }] = await listNotifications(recipient);
 
   expect((await recipient.get(`/notifications/${id}`)).statusCode).toBe(200);
   expect((await sender.get(`/notifications/${id}`)).statusCode).toBe(404);
@@ -157,7 +162,7 @@ it('stores nothing from a blocked actor', async () => {
   await createNotification(testApp.context, { kind: 'member_followed', recipientId: member.id, actorId: actor.id });
   await member.delete(`/blocks/${actor.id}`);
 
-  expect(await listInbox(member)).toEqual([]);
+  expect(await listNotifications(member)).toEqual([]);
 });
 
 it('skips a notification whose subject is already deleted', async () => {
@@ -165,5 +170,5 @@ it('skips a notification whose subject is already deleted', async () => {
 
   await createNotification(testApp.context, { kind: 'post_liked', recipientId: member.id, postId: randomUUID() });
 
-  expect(await listInbox(member)).toEqual([]);
+  expect(await listNotifications(member)).toEqual([]);
 });

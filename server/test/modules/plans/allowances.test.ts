@@ -8,7 +8,12 @@ import { setUpTestApp, testApp } from '../../support/test-app.js';
 setUpTestApp();
 
 /** Makes concurrent attempts at `time` and returns how many succeeded. */
-async function spendAt(time: string, member: TestMember, attemptCount = 1, spendAllowance = spendPostAllowance) {
+async function spendAllowanceAt(
+  time: string,
+  member: TestMember,
+  attemptCount = 1,
+  spendAllowance = spendPostAllowance,
+) {
   testApp.clock.setTime(time);
   const attempts = Array.from({ length: attemptCount }, () =>
     testApp.db.transaction((transaction) => spendAllowance(transaction, member.id, new Date(time))),
@@ -24,7 +29,7 @@ it.each([
   ['free', 5],
   ['pro', 30],
 ] as const)('allows a %s member %i of 35 concurrent posts', async (plan, expectedCount) => {
-  expect(await spendAt('2030-01-10T10:00Z', await createMember({ plan }), 35)).toBe(expectedCount);
+  expect(await spendAllowanceAt('2030-01-10T10:00Z', await createMember({ plan }), 35)).toBe(expectedCount);
 });
 
 it.each([
@@ -33,55 +38,55 @@ it.each([
 ] as const)('allows a %s member %i of 55 concurrent applications', async (plan, expectedCount) => {
   const member = await createMember({ plan });
 
-  expect(await spendAt('2030-01-10T10:00Z', member, 55, spendApplicationAllowance)).toBe(expectedCount);
+  expect(await spendAllowanceAt('2030-01-10T10:00Z', member, 55, spendApplicationAllowance)).toBe(expectedCount);
 });
 
 it('does not count a refused post', async () => {
   const member = await createMember();
 
-  await spendAt('2030-01-10T10:00Z', member, 7);
+  await spendAllowanceAt('2030-01-10T10:00Z', member, 7);
 
   expect((await getPlanStatus(member)).posts.used).toBe(5);
 });
 
 it.each(['Asia/Kolkata', 'Asia/Calcutta'])('resets the post counter at midnight in %s', async (timeZone) => {
   const member = await createMember({ timeZone });
-  await spendAt('2030-01-10T10:00Z', member, 5);
+  await spendAllowanceAt('2030-01-10T10:00Z', member, 5);
 
-  expect(await spendAt('2030-01-10T18:29:59Z', member)).toBe(0);
-  expect(await spendAt('2030-01-10T18:30:00Z', member, 6)).toBe(5);
+  expect(await spendAllowanceAt('2030-01-10T18:29:59Z', member)).toBe(0);
+  expect(await spendAllowanceAt('2030-01-10T18:30:00Z', member, 6)).toBe(5);
 });
 
 it('resets the application counter at the start of the local month', async () => {
   const member = await createMember();
-  await spendAt('2030-01-10T10:00Z', member, 5, spendApplicationAllowance);
+  await spendAllowanceAt('2030-01-10T10:00Z', member, 5, spendApplicationAllowance);
 
-  expect(await spendAt('2030-01-31T18:29:59Z', member, 1, spendApplicationAllowance)).toBe(0);
-  expect(await spendAt('2030-01-31T18:30:00Z', member, 1, spendApplicationAllowance)).toBe(1);
+  expect(await spendAllowanceAt('2030-01-31T18:29:59Z', member, 1, spendApplicationAllowance)).toBe(0);
+  expect(await spendAllowanceAt('2030-01-31T18:30:00Z', member, 1, spendApplicationAllowance)).toBe(1);
 });
 
 it('keeps the counter after a change to a time zone where it is already tomorrow', async () => {
   const member = await createMember();
-  await spendAt('2030-01-10T12:00Z', member, 5);
+  await spendAllowanceAt('2030-01-10T12:00Z', member, 5);
 
   await member.put('/account/time-zone', { timeZone: 'Pacific/Kiritimati' });
 
-  expect(await spendAt('2030-01-10T12:01Z', member)).toBe(0);
+  expect(await spendAllowanceAt('2030-01-10T12:01Z', member)).toBe(0);
 });
 
 it('grants no second reset at the midnight of a more westerly time zone', async () => {
   const member = await createMember();
-  await spendAt('2030-01-10T12:00Z', member, 5);
+  await spendAllowanceAt('2030-01-10T12:00Z', member, 5);
   await member.put('/account/time-zone', { timeZone: 'Asia/Karachi' });
-  await spendAt('2030-01-10T18:31Z', member, 5);
+  await spendAllowanceAt('2030-01-10T18:31Z', member, 5);
 
-  expect(await spendAt('2030-01-10T19:01Z', member)).toBe(0);
+  expect(await spendAllowanceAt('2030-01-10T19:01Z', member)).toBe(0);
 });
 
 it('ends a 23-hour day at local midnight', async () => {
   const member = await createMember({ timeZone: 'America/New_York' });
 
-  await spendAt('2030-03-10T06:00Z', member);
+  await spendAllowanceAt('2030-03-10T06:00Z', member);
 
   expect((await getPlanStatus(member)).posts.resetsAt).toBe('2030-03-11T04:00:00.000Z');
 });

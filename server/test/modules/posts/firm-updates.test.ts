@@ -1,8 +1,9 @@
 import { expect, it } from 'vitest';
 import { createFirm, createFirmAdmin, createFirmMember } from '../../support/firms.js';
+import { listItemIds } from '../../support/lists.js';
 import { createMember, insertFollow } from '../../support/members.js';
-import { createAuthorAndFollower, listIds, publishPost, sendPost } from '../../support/posts.js';
-import { setUpTestApp } from '../../support/test-app.js';
+import { createAuthorAndFollower, publishPost, sendPost } from '../../support/posts.js';
+import { setUpTestApp, testApp } from '../../support/test-app.js';
 
 setUpTestApp();
 
@@ -14,7 +15,7 @@ it("merges a followed firm's updates into the feed", async () => {
   const update = await publishPost(firm.admin, { firmId: firm.id });
   const newerPost = await publishPost(author);
 
-  expect(await listIds(follower, '/feed', { limit: 1 })).toEqual([newerPost.id, update.id, olderPost.id]);
+  expect(await listItemIds(follower, '/feed', { limit: 1 })).toEqual([newerPost.id, update.id, olderPost.id]);
 });
 
 it('lists an update under the firm and not under its author', async () => {
@@ -24,9 +25,9 @@ it('lists an update under the firm and not under its author', async () => {
 
   const update = await publishPost(firm.admin, { firmId: firm.id });
 
-  expect(await listIds(reader, `${firm.path}/posts`)).toEqual([update.id]);
-  expect(await listIds(reader, `/members/${firm.admin.id}/posts`)).toEqual([]);
-  expect(await listIds(reader, '/feed')).toEqual([]);
+  expect(await listItemIds(reader, `${firm.path}/posts`)).toEqual([update.id]);
+  expect(await listItemIds(reader, `/members/${firm.admin.id}/posts`)).toEqual([]);
+  expect(await listItemIds(reader, '/feed')).toEqual([]);
 });
 
 it('refuses an update by a member who is not an admin', async () => {
@@ -42,6 +43,7 @@ it('refuses a connections-only update', async () => {
 });
 
 it("counts updates against the admin's daily limit", async () => {
+  testApp.clock.setTime('2027-03-01T06:00:00Z');
   const firm = await createFirm();
   await Promise.all(Array.from({ length: 5 }, () => publishPost(firm.admin, { firmId: firm.id })));
 

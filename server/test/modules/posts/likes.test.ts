@@ -1,8 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { expect, it } from 'vitest';
 import { notifications } from '../../../src/db/schema/notifications.js';
-import { users } from '../../../src/db/schema/users.js';
-import { createMember } from '../../support/members.js';
+import { createMember, purgeMember } from '../../support/members.js';
 import { fetchPost, publishPost } from '../../support/posts.js';
 import { setUpTestApp, testApp } from '../../support/test-app.js';
 
@@ -52,7 +51,7 @@ it('removes the like and its notification, also when repeated', async () => {
 it('corrects the count when the member is purged', async () => {
   const { author, reader, postId } = await createLikedPost();
 
-  await testApp.db.delete(users).where(eq(users.id, reader.id));
+  await purgeMember(reader);
 
   expect((await fetchPost(author, postId)).likeCount).toBe(0);
 });

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { createJudgment } from '../../support/judgments.js';
+import { listItemIds } from '../../support/lists.js';
 import { createMember } from '../../support/members.js';
-import { listIds, publishPost, publishReel, sendPost } from '../../support/posts.js';
+import { publishPost, publishReel, sendPost } from '../../support/posts.js';
 import { setUpTestApp, testApp } from '../../support/test-app.js';
 import { createUpload, listBlobKeys } from '../../support/uploads.js';
 
@@ -10,6 +11,7 @@ setUpTestApp();
 
 describe('creating a post', () => {
   it('returns the existing post for a repeated clientId, also at the daily limit', async () => {
+    testApp.clock.setTime('2027-03-01T06:00:00Z');
     const author = await createMember();
     const clientId = randomUUID();
     const post = await publishPost(author, { clientId });
@@ -25,7 +27,7 @@ describe('creating a post', () => {
     const responses = await Promise.all(Array.from({ length: 20 }, () => sendPost(author)));
 
     expect(responses.filter((response) => response.json().code === 'plan_limit_reached')).toHaveLength(15);
-    expect(await listIds(author, '/feed')).toHaveLength(5);
+    expect(await listItemIds(author, '/feed')).toHaveLength(5);
   });
 
   it.each(['Asia/Kolkata', 'Asia/Calcutta'])('resets the limit at midnight in %s', async (timeZone) => {

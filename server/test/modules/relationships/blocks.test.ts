@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
+import { listItemIds } from '../../support/lists.js';
 import { insertFollow } from '../../support/members.js';
 import { createConnectedMembers } from '../../support/messages.js';
-import { listIds } from '../../support/posts.js';
 import { createPendingRequest, getConnectionStatus, getProfile } from '../../support/relationships.js';
 import { setUpTestApp } from '../../support/test-app.js';
 
@@ -38,8 +38,8 @@ it('leaves no connection when a block and an acceptance are concurrent', async (
 it('lists a block only for the blocker', async () => {
   const { blocker, blocked } = await createBlock();
 
-  expect(await listIds(blocker, '/blocks')).toEqual([blocked.id]);
-  expect(await listIds(blocked, '/blocks')).toEqual([]);
+  expect(await listItemIds(blocker, '/blocks')).toEqual([blocked.id]);
+  expect(await listItemIds(blocked, '/blocks')).toEqual([]);
 });
 
 it('accepts a repeated block', async () => {

@@ -1,15 +1,14 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { describe, expect, it } from 'vitest';
-import { listNotificationKinds } from '../../support/firms.js';
+import { listItemIds } from '../../support/lists.js';
 import { createMember } from '../../support/members.js';
 import { createConnectedMembers } from '../../support/messages.js';
-import { listIds } from '../../support/posts.js';
+import { getBadgeCounts, listNotificationKinds } from '../../support/notifications.js';
 import {
   createPendingRequest,
-  getBadgeCounts,
   getConnectionStatus,
   getProfile,
-  sendRequest,
+  sendConnectionRequest,
 } from '../../support/relationships.js';
 import { connectSocket, waitForEvent } from '../../support/sockets.js';
 import { setUpTestApp, testApp } from '../../support/test-app.js';
@@ -20,14 +19,14 @@ describe('sending a request', () => {
   it('lists the request for both members', async () => {
     const { sender, recipient } = await createPendingRequest();
 
-    expect(await listIds(sender, '/connection-requests/sent')).toEqual([recipient.id]);
-    expect(await listIds(recipient, '/connection-requests/received')).toEqual([sender.id]);
+    expect(await listItemIds(sender, '/connection-requests/sent')).toEqual([recipient.id]);
+    expect(await listItemIds(recipient, '/connection-requests/received')).toEqual([sender.id]);
   });
 
   it('treats a repeated request as the same request', async () => {
     const { sender, recipient } = await createPendingRequest();
 
-    const response = await sendRequest(sender, recipient);
+    const response = await sendConnectionRequest(sender, recipient);
 
     expect(response.json().connectionStatus).toBe('sent');
     expect(await getBadgeCounts(recipient)).toEqual({ receivedRequestCount: 1, unreadNotificationCount: 1 });
@@ -36,7 +35,7 @@ describe('sending a request', () => {
   it('keeps one request when two members request each other at once', async () => {
     const [first, second] = await Promise.all([createMember(), createMember()]);
 
-    const responses = await Promise.all([sendRequest(first, second), sendRequest(second, first)]);
+    const responses = await Promise.all([sendConnectionRequest(first, second), sendConnectionRequest(second, first)]);
 
     expect(responses.map(({ statusCode }) => statusCode).sort()).toEqual([200, 409]);
     expect([await getConnectionStatus(first, second), await getConnectionStatus(second, first)].sort()).toEqual([
@@ -48,13 +47,13 @@ describe('sending a request', () => {
   it('refuses a request to a connection', async () => {
     const { sender, recipient } = await createConnectedMembers();
 
-    expect((await sendRequest(sender, recipient)).json().code).toBe('already_connected');
+    expect((await sendConnectionRequest(sender, recipient)).json().code).toBe('already_connected');
   });
 
   it('refuses a request to oneself', async () => {
     const member = await createMember();
 
-    expect((await sendRequest(member, member)).statusCode).toBe(400);
+    expect((await sendConnectionRequest(member, member)).statusCode).toBe(400);
   });
 
   it.each([
@@ -65,7 +64,10 @@ describe('sending a request', () => {
   ] as const)(
     'with requestPolicy %s and sender isVerified %s answers %i',
     async (requestPolicy, isVerified, expectedStatus) => {
-      const response = await sendRequest(await createMember({ isVerified }), await createMember({ requestPolicy }));
+      const response = await sendConnectionRequest(
+        await createMember({ isVerified }),
+        await createMember({ requestPolicy }),
+      );
 
       expect(response.statusCode).toBe(expectedStatus);
     },
@@ -78,8 +80,8 @@ describe('accepting a request', () => {
 
     await recipient.put(`/connections/${sender.id}`);
 
-    expect(await listIds(sender, `/members/${sender.id}/connections`)).toEqual([recipient.id]);
-    expect(await listIds(recipient, `/members/${recipient.id}/connections`)).toEqual([sender.id]);
+    expect(await listItemIds(sender, `/members/${sender.id}/connections`)).toEqual([recipient.id]);
+    expect(await listItemIds(recipient, `/members/${recipient.id}/connections`)).toEqual([sender.id]);
   });
 
   it('notifies the sender once when it is repeated concurrently', async () => {
@@ -129,7 +131,7 @@ describe('after a decline', () => {
 
     testApp.clock.advanceTime(elapsedMs);
 
-    expect((await sendRequest(sender, recipient)).statusCode).toBe(expectedStatus);
+    expect((await sendConnectionRequest(sender, recipient)).statusCode).toBe(expectedStatus);
   });
 
   it('the profile states when the cooldown expires', async () => {
@@ -141,7 +143,7 @@ describe('after a decline', () => {
   it('the member who declined may send a request', async () => {
     const { sender, recipient } = await createDeclinedRequest();
 
-    expect((await sendRequest(recipient, sender)).statusCode).toBe(200);
+    expect((await sendConnectionRequest(recipient, sender)).statusCode).toBe(200);
   });
 
   it('blocking and unblocking keeps the cooldown', async () => {
@@ -149,7 +151,7 @@ describe('after a decline', () => {
     await sender.put(`/blocks/${recipient.id}`);
     await sender.delete(`/blocks/${recipient.id}`);
 
-    expect((await sendRequest(sender, recipient)).json().code).toBe('connection_request_cooldown');
+    expect((await sendConnectionRequest(sender, recipient)).json().code).toBe('connection_request_cooldown');
   });
 });
 

@@ -1,9 +1,15 @@
-import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
-import { users } from '../../../src/db/schema/users.js';
-import { listNotificationKinds } from '../../support/firms.js';
-import { createMember, insertConnection, insertFollow } from '../../support/members.js';
-import { listIds } from '../../support/posts.js';
+import { listItemIds } from '../../support/lists.js';
+import {
+  createMember,
+  insertConnection,
+  insertFollow,
+  markMemberDeleted,
+  purgeMember,
+  restoreMember,
+  suspendMember,
+} from '../../support/members.js';
+import { listNotificationKinds } from '../../support/notifications.js';
 import { getProfile } from '../../support/relationships.js';
 import { setUpTestApp, testApp } from '../../support/test-app.js';
 
@@ -35,24 +41,18 @@ it('lists each follower once when all share one timestamp', async () => {
   const [followee, ...followers] = await Promise.all(Array.from({ length: 6 }, () => createMember()));
   await Promise.all(followers.map((follower) => insertFollow(follower, followee)));
 
-  const followerIds = await listIds(followee, `/members/${followee.id}/followers`, { limit: 2 });
+  const followerIds = await listItemIds(followee, `/members/${followee.id}/followers`, { limit: 2 });
 
   expect(followerIds.sort()).toEqual(followers.map(({ id }) => id).sort());
 });
 
 describe('the counts on a profile with two peers', () => {
-  const updateUser = (id: string, changes) => testApp.db.update(users).set(changes).where(eq(users.id, id));
-  const suspendUser = (id: string) => updateUser(id, { suspendedAt: new Date() });
-  const restoreUser = (id: string) => updateUser(id, { suspendedAt: null });
-  const markUserDeleted = (id: string) => updateUser(id, { deletedAt: new Date() });
-  const purgeUser = (id: string) => testApp.db.delete(users).where(eq(users.id, id));
-
   it.each([
-    ['suspended', 1, [suspendUser]],
-    ['suspended and restored', 2, [suspendUser, restoreUser]],
-    ['suspended and deleted', 1, [suspendUser, markUserDeleted]],
-    ['deleted and purged', 1, [markUserDeleted, purgeUser]],
-    ['purged while active', 1, [purgeUser]],
+    ['suspended', 1, [suspendMember]],
+    ['suspended and restored', 2, [suspendMember, restoreMember]],
+    ['suspended and deleted', 1, [suspendMember, markMemberDeleted]],
+    ['deleted and purged', 1, [markMemberDeleted, purgeMember]],
+    ['purged while active', 1, [purgeMember]],
   ])('after one peer is %s are %i', async (_description, expectedCount, steps) => {
     const [member, ...peers] = await Promise.all([createMember(), createMember(), createMember()]);
     for (const peer of peers) {
@@ -62,7 +62,7 @@ describe('the counts on a profile with two peers', () => {
     }
 
     for (const runStep of steps) {
-      await runStep(peers[0].id);
+      await runStep(peers[0]);
     }
 
     expect((await getProfile(member)).details).toMatchObject({

@@ -81,6 +81,7 @@ it(
   'keeps scores, reputation and leaderboards equal to the final state under concurrent operations',
   { timeout: 180_000 },
   async () => {
+    testApp.clock.setTime('2027-03-10T06:00:00Z');
     const members = await Promise.all(Array.from({ length: MEMBER_COUNT }, () => createMember()));
 
     await fc.assert(

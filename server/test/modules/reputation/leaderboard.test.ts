@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, it } from 'vitest';
 import { questions } from '../../../src/db/schema/questions.js';
 import { createMember } from '../../support/members.js';
@@ -61,6 +62,15 @@ it('moves points between practice areas when the tags change', async () => {
 
   expect((await getLeaderboard(author, { practiceArea: 'Tax' })).viewer.points).toBe(5);
   expect((await getLeaderboard(author, { practiceArea: 'Administrative' })).viewer.points).toBe(0);
+});
+
+it('moves points between practice areas when a repeated clientId changes the tags', async () => {
+  const fields = { author: await createMember(), clientId: randomUUID() };
+  await castVote(await createQuestion(fields), 1);
+
+  await createQuestion({ ...fields, tags: ['Tax'] });
+
+  expect((await getLeaderboard(fields.author, { practiceArea: 'Tax' })).viewer.points).toBe(5);
 });
 
 it("lists the events behind a member's reputation", async () => {

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { ONBOARDING_BODY } from '../../support/auth.js';
+import { listItemIds } from '../../support/lists.js';
 import { createMember, insertBlock, type TestMember } from '../../support/members.js';
-import { listIds } from '../../support/posts.js';
 import { getProfile } from '../../support/relationships.js';
 import { setUpTestApp, testApp } from '../../support/test-app.js';
 import { createUpload, downloadUpload } from '../../support/uploads.js';
@@ -170,7 +170,7 @@ describe('the queue', () => {
   it('lists the oldest request first across pages', async () => {
     const requests = [await createRequest(), await createRequest(), await createRequest()];
 
-    const requestIds = await listIds(reviewer, QUEUE_PATH, { limit: 2 });
+    const requestIds = await listItemIds(reviewer, QUEUE_PATH, { limit: 2 });
 
     expect(requestIds.slice(-3)).toEqual(requests.map(({ id }) => id));
   });
