@@ -1,13 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { expect, test } from './support/fixtures';
-import { openApp, PASSWORD } from './support/members';
+import { openApp, PASSWORD, submitCredentials } from './support/members';
 import { getButton, getField, getText } from './support/page';
-
-async function submitCredentials(page, email, password = PASSWORD) {
-  await getField(page, 'Email').fill(email);
-  await getField(page, 'Password').fill(password);
-  await getButton(page, 'Sign in').click();
-}
 
 async function confirmDeletion(page) {
   await getField(page, 'Type DELETE to confirm').fill('DELETE');

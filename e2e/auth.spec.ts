@@ -1,15 +1,8 @@
 import { expect, test } from './support/fixtures';
-import { openApp, PASSWORD } from './support/members';
+import { openApp, PASSWORD, submitCredentials } from './support/members';
 import { getButton, getField, getSheet, getText } from './support/page';
 
 const EMPTY_FEED_TITLE = 'Your feed starts with people';
-
-async function signIn(page, email) {
-  await getButton(page, 'Sign in').click();
-  await getField(page, 'Email').fill(email);
-  await getField(page, 'Password').fill(PASSWORD);
-  await getButton(page, 'Sign in').click();
-}
 
 test('acceptance 1: onboarding needs a practice area and leads to the empty feed', async ({ page }) => {
   await page.goto('/');
@@ -69,7 +62,8 @@ test('opens a link after sign-in', async ({ page, createMember }) => {
   const { email } = await createMember();
   await page.goto('/settings');
 
-  await signIn(page, email);
+  await getButton(page, 'Sign in').click();
+  await submitCredentials(page, email);
 
   await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
 });

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { expect, test } from './support/fixtures';
 import {
   buildJudgmentText,
@@ -8,8 +7,9 @@ import {
   importJudgments,
   type ImportedJudgment,
 } from './support/judgments';
-import { openApp, type Member } from './support/members';
+import { openApp } from './support/members';
 import { getButton, getField, getTab, getText, restartOffline } from './support/page';
+import { createQuestion } from './support/questions';
 
 const CITATION = '2018 SMPL 701';
 const QUOTED_TEXT = 'A notice that allows one day to reply is no notice at all.';
@@ -29,18 +29,13 @@ test.beforeAll(async ({ server }) => {
   );
 });
 
-async function askQuestion(member: Member, title: string, body = 'The notice came yesterday.') {
-  const { data } = await member.api.post('/questions', { clientId: randomUUID(), title, body, tags: ['Civil'] });
-  return { title, path: `/questions/${data.id}` };
-}
-
 test('a paragraph quoted in an answer opens for a second member and lists the answer', async ({
   page,
   secondPage,
   createMember,
 }) => {
   const asker = await createMember();
-  const question = await askQuestion(asker, 'Is one day enough to answer a notice?');
+  const question = await createQuestion(asker, { title: 'Is one day enough to answer a notice?' });
   await openApp(page, await createMember({ name: 'Leela Nair' }), citedJudgment.path);
   await goToParagraph(page, '19');
   await chooseParagraphAction(page, 'Paragraph 19', /^Quote in/);
@@ -63,7 +58,7 @@ test('a paragraph quoted in an answer opens for a second member and lists the an
 
 test('a typed citation opens its judgment, and an unmatched one says so', async ({ page, createMember }) => {
   const member = await createMember();
-  const question = await askQuestion(member, 'Which authority applies?', `Compare ${CITATION} with (1999) 98 SCC 1.`);
+  const question = await createQuestion(member, { body: `Compare ${CITATION} with (1999) 98 SCC 1.` });
   await openApp(page, member, question.path);
 
   await page.getByRole('link', { name: '(1999) 98 SCC 1' }).click();

@@ -3,7 +3,9 @@ import { millisecondsInHour } from 'date-fns/constants';
 import { chooseFiles, createImageFile, createPdfFile, uploadFile } from './support/files';
 import { expect, test } from './support/fixtures';
 import { openApp } from './support/members';
-import { getButton, getField, getSheet, getText, restartOffline } from './support/page';
+import { createConnectedMembers } from './support/messages';
+import { getButton, getField, getSheet, getText, restartOffline, waitUntilSocketConnects } from './support/page';
+import { deferUsageReset } from './support/plans';
 import { createVideoFile, openComposer, publishPost } from './support/posts';
 
 /** For each mounted video, whether it is playing. */
@@ -15,8 +17,9 @@ const getPlaybackStates = (page: Page) =>
 const waitUntilPersisted = (page: Page, text: string) =>
   expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain(text);
 
-test('acceptance 2: a sixth post shows the daily limit and is not created', async ({ page, createMember }) => {
+test('acceptance 2: a sixth post shows the daily limit and is not created', async ({ page, server, createMember }) => {
   const member = await createMember();
+  await deferUsageReset(server, member);
   await Promise.all(Array.from({ length: 5 }, () => publishPost(member)));
   await openApp(page, member);
 
@@ -128,7 +131,29 @@ test('shows a like and a comment from the post screen on Home', async ({ page, c
   await expect(getButton(page, 'Comment, 1 comment')).toBeVisible();
 });
 
-test('edits a post, then deletes it', async ({ page, createMember }) => {
+test("shows a colleague's comment on the open post", async ({ page, createMember }) => {
+  const [author, colleague] = await Promise.all([createMember(), createMember()]);
+  const post = await publishPost(author);
+  await Promise.all([waitUntilSocketConnects(page), openApp(page, author, `/posts/${post.id}`)]);
+  await expect(getText(page, 'No comments yet')).toBeVisible();
+
+  await colleague.api.post(`/posts/${post.id}/comments`, { clientId: crypto.randomUUID(), text: 'See paragraph 24.' });
+
+  await expect(getText(page, 'See paragraph 24.')).toBeVisible();
+});
+
+test('hides a connections-only post when its author removes the connection', async ({ page, createMember }) => {
+  const { anika, rohan } = await createConnectedMembers(createMember);
+  await publishPost(rohan, { text: 'For my connections', visibility: 'connections' });
+  await Promise.all([waitUntilSocketConnects(page), openApp(page, anika)]);
+  await expect(getText(page, 'For my connections')).toBeVisible();
+
+  await rohan.api.delete(`/connections/${anika.id}`);
+
+  await expect(getText(page, 'For my connections')).toBeHidden();
+});
+
+test('edits a post', async ({ page, createMember }) => {
   const member = await createMember();
   await publishPost(member);
   await openApp(page, member);
@@ -138,6 +163,12 @@ test('edits a post, then deletes it', async ({ page, createMember }) => {
   await getField(page, 'Your post').fill('A corrected note');
   await getButton(page, 'Save changes').click();
   await expect(page.getByRole('article')).toContainText(/Edited.*A corrected note/);
+});
+
+test('deletes a post', async ({ page, createMember }) => {
+  const member = await createMember();
+  await publishPost(member);
+  await openApp(page, member);
 
   await getButton(page, 'Post options').click();
   await getButton(page, 'Delete post').click();

@@ -3,12 +3,11 @@ import { chooseFiles, createImageFile } from './support/files';
 import { expect, test } from './support/fixtures';
 import { createFirm } from './support/jobs';
 import { openApp, type Member } from './support/members';
-import { getButton, getField, getSheet, getTab, getText } from './support/page';
+import { getButton, getField, getSheet, getTab, getText, openAccountMenuItem } from './support/page';
 
 async function pressCreateFirm(page: Page, member: Member) {
   await openApp(page, member);
-  await getButton(page, 'Account menu').click();
-  await getButton(page, 'Firms').click();
+  await openAccountMenuItem(page, 'Firms');
   await getButton(page, 'Create firm').click();
 }
 

@@ -1,10 +1,11 @@
-import { randomUUID } from 'node:crypto';
 import { addDays, format } from 'date-fns';
-import { chooseFiles, createPdfFile, uploadFile } from './support/files';
+import { chooseFiles, createPdfFile } from './support/files';
 import { expect, test } from './support/fixtures';
 import { createFirm, createJob, sendApplication } from './support/jobs';
 import { openApp } from './support/members';
 import { getButton, getField, getSheet, getText } from './support/page';
+import { deferUsageReset } from './support/plans';
+import { createStoredFile } from './support/storage';
 
 test('a partner posts a job and a shortlisted student sees the status', async ({
   page: partnerPage,
@@ -13,8 +14,7 @@ test('a partner posts a job and a shortlisted student sees the status', async ({
 }) => {
   const [partner, student] = await Promise.all([createMember(), createMember({ name: 'Dev Prakash' })]);
   await createFirm(partner, 'Deodar Chambers');
-  const { uploadId } = await uploadFile(student, createPdfFile('Dev CV.pdf'));
-  await student.api.post('/storage/files', { clientId: randomUUID(), name: 'Dev CV.pdf', uploadId });
+  await createStoredFile(student, createPdfFile('Dev CV.pdf'));
   const closingDate = addDays(new Date(), 20);
 
   await test.step('the partner posts the job', async () => {
@@ -91,8 +91,23 @@ test('a withdrawn application shows as withdrawn in My applications', async ({ p
   await expect(getButton(page, /, Withdrawn$/)).toBeVisible();
 });
 
-test('a sixth application in a month shows the limit notice', async ({ page, createMember }) => {
+test('an application can be withdrawn after its job is hidden', async ({ page, createMember }) => {
   const [poster, applicant] = await Promise.all([createMember(), createMember()]);
+  await sendApplication(applicant, await createJob(poster));
+  await poster.api.put(`/blocks/${applicant.id}`);
+  await openApp(page, applicant, '/jobs');
+  await getButton(page, 'My applications').click();
+
+  await getButton(page, 'Job no longer available, Sent').click();
+  await getButton(page, 'Withdraw application').click();
+  await getButton(page, 'Withdraw').click();
+
+  await expect(getText(page, 'Application withdrawn')).toBeVisible();
+});
+
+test('a sixth application in a month shows the limit notice', async ({ page, server, createMember }) => {
+  const [poster, applicant] = await Promise.all([createMember(), createMember()]);
+  await deferUsageReset(server, applicant);
   await Promise.all(Array.from({ length: 5 }, async () => sendApplication(applicant, await createJob(poster))));
   await openApp(page, applicant, `/jobs/${await createJob(poster)}`);
 

@@ -6,8 +6,10 @@ import {
   importJudgments,
   type ImportedJudgment,
 } from './support/judgments';
-import { openApp, PASSWORD } from './support/members';
+import { openApp, submitCredentials } from './support/members';
 import { getButton, getField, getSheet, getTab, getText, restartOffline } from './support/page';
+import { setPlan } from './support/plans';
+import { publishPost } from './support/posts';
 
 const LOCKED_TEXT = 'The laboratory report was withheld.';
 const DISSENT_TEXT = 'I would uphold the levy as a fee.';
@@ -47,6 +49,25 @@ test('acceptance 6: a locked judgment opens once the plan is Pro', async ({ page
   await page.reload();
 
   await expect(getText(page, LOCKED_TEXT)).toBeVisible();
+});
+
+test('a quote in an open post unlocks once the app learns that the plan is Pro', async ({
+  page,
+  server,
+  createMember,
+}) => {
+  const [member, author] = await Promise.all([createMember(), createMember({ plan: 'pro' })]);
+  const { data: paragraphPage } = await author.api.get(`${lockedJudgment.path}/paragraphs`);
+  const post = await publishPost(author, { quotedParagraphId: paragraphPage.items[0].id });
+  await openApp(page, member, `/posts/${post.id}`);
+  await expect(getText(page, 'This paragraph is in the Pro library.')).toBeVisible();
+
+  await setPlan(server, member, 'pro');
+  await getButton(page, /^Open paragraph 1 of/).click();
+  await expect(getButton(page, 'Paragraph 1')).toBeVisible();
+  await getButton(page, 'Back').click();
+
+  await expect(page.getByRole('article')).toContainText(LOCKED_TEXT);
 });
 
 test('a snippet opens at its late paragraph without rendering the whole text', async ({ page, createMember }) => {
@@ -119,7 +140,7 @@ test('a Pro download is locked, not deleted, after Pro lapses', async ({ page, s
   await openApp(page, member, lockedJudgment.path);
   await downloadJudgment(page);
 
-  await server.executeSql("update subscriptions set plan = 'free' where user_id = $1", [member.id]);
+  await setPlan(server, member, 'free');
   await page.goto('/downloads');
   const lockedDownload = getButton(page, `${lockedJudgment.title}, locked`);
   await expect(lockedDownload).toBeVisible();
@@ -158,9 +179,7 @@ test('the next member sees no download of a member who signed out offline', asyn
   await getButton(page, 'Sign in').click();
   await page.context().setOffline(false);
 
-  await getField(page, 'Email').fill(nextMember.email);
-  await getField(page, 'Password').fill(PASSWORD);
-  await getButton(page, 'Sign in').click();
+  await submitCredentials(page, nextMember.email);
   await getTab(page, 'Library').click();
   await getButton(page, 'Downloads').click();
 

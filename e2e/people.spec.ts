@@ -2,7 +2,15 @@ import type { Page } from '@playwright/test';
 import { chooseFiles, createImageFile, createPdfFile } from './support/files';
 import { expect, test } from './support/fixtures';
 import { openApp } from './support/members';
-import { getButton, getField, getSheet, getTab, getText } from './support/page';
+import {
+  getButton,
+  getField,
+  getSheet,
+  getTab,
+  getText,
+  openAccountMenuItem,
+  waitUntilSocketConnects,
+} from './support/page';
 
 const getVerifiedBadge = (page: Page) => page.getByRole('img', { name: 'Verified' });
 
@@ -24,8 +32,7 @@ test('acceptance 10: approval adds the verified badge and editing the bar number
   await expect(getButton(page, 'Verification in review')).toBeVisible();
 
   await openApp(staffPage, await createMember({ isStaff: true }));
-  await getButton(staffPage, 'Account menu').click();
-  await getButton(staffPage, 'Review queue').click();
+  await openAccountMenuItem(staffPage, 'Review queue');
   await getButton(staffPage, 'Approve Ishaan Varkey').click();
   await getButton(getSheet(staffPage), 'Approve').click();
   await expect(getVerifiedBadge(page)).toBeVisible();
@@ -123,13 +130,8 @@ test('the badge and the inbox work when notification permission is denied', asyn
 
 test('a socket event raises a local notification that opens its subject', async ({ page, createMember }) => {
   const [member, sender] = await Promise.all([createMember(), createMember({ name: 'Yash Rathore' })]);
-  // Socket.IO confirms a connection with a packet that starts with 40.
-  const socketConnection = page
-    .waitForEvent('websocket')
-    .then((socket) => socket.waitForEvent('framereceived', ({ payload }) => String(payload).startsWith('40')));
-  await openApp(page, member, '/notifications');
+  await Promise.all([waitUntilSocketConnects(page), openApp(page, member, '/notifications')]);
   await getButton(page, 'Turn on').click();
-  await socketConnection;
 
   await sender.api.put(`/connection-requests/sent/${member.id}`);
   await expect

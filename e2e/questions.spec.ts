@@ -1,38 +1,24 @@
 import { expect, test } from './support/fixtures';
 import { openApp } from './support/members';
-import { getButton, getField, getSheet, getText } from './support/page';
-
-const TITLE = 'Is a second notice required before cancellation?';
-
-async function createQuestion(asker, answerAuthors = []) {
-  const { data } = await asker.api.post('/questions', {
-    clientId: crypto.randomUUID(),
-    title: TITLE,
-    body: 'The first named another ground.',
-    tags: ['Civil'],
-  });
-  const path = `/questions/${data.id}`;
-  for (const author of answerAuthors) {
-    await author.api.post(`${path}/answers`, { clientId: crypto.randomUUID(), body: 'Yes, it is.' });
-  }
-  return path;
-}
+import { getButton, getField, getSheet, getText, openAccountMenuItem } from './support/page';
+import { createAnswer, createQuestion } from './support/questions';
 
 const getAnswer = (page, authorName) => page.getByRole('article', { name: `Answer by ${authorName}` });
+
+/** Opens, as its asker, a question that Dev and then Sana have answered. */
+async function openAnsweredQuestion(page, createMember) {
+  const asker = await createMember();
+  const question = await createQuestion(asker);
+  await createAnswer(await createMember({ name: 'Dev Prakash' }), question);
+  await createAnswer(await createMember({ name: 'Sana Idris' }), question);
+  await openApp(page, asker, question.path);
+}
 
 test('acceptance 4: accepting an answer gives 15 reputation, and accepting another moves it', async ({
   page,
   createMember,
 }) => {
-  const asker = await createMember();
-  await openApp(
-    page,
-    asker,
-    await createQuestion(asker, [
-      await createMember({ name: 'Dev Prakash' }),
-      await createMember({ name: 'Sana Idris' }),
-    ]),
-  );
+  await openAnsweredQuestion(page, createMember);
 
   await getButton(getAnswer(page, 'Sana Idris'), 'Accept').click();
 
@@ -46,7 +32,9 @@ test('acceptance 4: accepting an answer gives 15 reputation, and accepting anoth
 
 test("acceptance 5: the vote control is disabled on the member's own answer", async ({ page, createMember }) => {
   const author = await createMember({ name: 'Sana Idris' });
-  await openApp(page, author, await createQuestion(await createMember(), [author]));
+  const question = await createQuestion(await createMember());
+  await createAnswer(author, question);
+  await openApp(page, author, question.path);
   const upvoteButton = getButton(getAnswer(page, 'Sana Idris'), 'Upvote');
 
   await upvoteButton.click({ force: true });
@@ -56,15 +44,7 @@ test("acceptance 5: the vote control is disabled on the member's own answer", as
 });
 
 test('keeps the order of the answers after a vote', async ({ page, createMember }) => {
-  const asker = await createMember();
-  await openApp(
-    page,
-    asker,
-    await createQuestion(asker, [
-      await createMember({ name: 'Dev Prakash' }),
-      await createMember({ name: 'Sana Idris' }),
-    ]),
-  );
+  await openAnsweredQuestion(page, createMember);
 
   await Promise.all([page.waitForResponse('**/vote'), getButton(getAnswer(page, 'Sana Idris'), 'Upvote').click()]);
 
@@ -72,7 +52,8 @@ test('keeps the order of the answers after a vote', async ({ page, createMember 
 });
 
 test('rolls a vote back when the request fails', async ({ page, createMember }) => {
-  await openApp(page, await createMember(), await createQuestion(await createMember()));
+  const question = await createQuestion(await createMember());
+  await openApp(page, await createMember(), question.path);
   await page.route('**/vote', (route) => route.abort());
 
   await getButton(page, 'Upvote').click();
@@ -97,17 +78,18 @@ test('posts a question from a draft that was written before a restart', async ({
 
 test('suggests similar questions while the title is typed', async ({ page, createMember }) => {
   const member = await createMember();
-  await createQuestion(member);
+  const { title } = await createQuestion(member);
   await openApp(page, member, '/questions');
   await getButton(page, 'Ask').click();
 
   await getField(page, 'Title').fill('cancellation without notice');
 
-  await expect(getButton(page, TITLE).first()).toBeVisible();
+  await expect(getButton(page, title).first()).toBeVisible();
 });
 
 test('writes and edits an answer', async ({ page, createMember }) => {
-  await openApp(page, await createMember(), await createQuestion(await createMember()));
+  const question = await createQuestion(await createMember());
+  await openApp(page, await createMember(), question.path);
   await getButton(page, 'Write an answer').click();
   await getField(page, 'Your answer').fill('Yes.');
   await getButton(page, 'Post answer').click();
@@ -121,7 +103,7 @@ test('writes and edits an answer', async ({ page, createMember }) => {
 });
 
 test('staff remove a reported question', async ({ page, secondPage, createMember }) => {
-  const path = await createQuestion(await createMember());
+  const { path } = await createQuestion(await createMember());
   await openApp(page, await createMember(), path);
   await getButton(page, 'Question options').click();
   await getButton(page, 'Report question').click();
@@ -129,8 +111,7 @@ test('staff remove a reported question', async ({ page, secondPage, createMember
   await getButton(page, 'Send report').click();
   await expect(getText(page, 'Report sent')).toBeVisible();
   await openApp(secondPage, await createMember({ isStaff: true }));
-  await getButton(secondPage, 'Account menu').click();
-  await getButton(secondPage, 'Review queue').click();
+  await openAccountMenuItem(secondPage, 'Review queue');
   await secondPage.getByRole('tab', { name: 'Reports' }).click();
 
   await getButton(secondPage, 'Remove').first().click();

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { createImageFile, createPdfFile } from './support/files';
 import { expect, test } from './support/fixtures';
-import { openApp, PASSWORD, type Member } from './support/members';
+import { openApp, submitCredentials, type Member } from './support/members';
 import { getButton, getField, getSheet, getTab, getText } from './support/page';
 import {
   addStorageUsage,
@@ -120,9 +120,7 @@ test('opens the web account page from the limit notice', async ({ page, server }
     page.context().waitForEvent('page'),
     getButton(page, 'Manage plan').click(),
   ]);
-  await getField(accountPage, 'Email').fill(member.email);
-  await getField(accountPage, 'Password').fill(PASSWORD);
-  await getButton(accountPage, 'Sign in').click();
+  await submitCredentials(accountPage, member.email);
 
   await expect(getText(accountPage, '1 GB of 1 GB')).toBeVisible();
 });

@@ -2,6 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 import { chooseFiles, createImageFile, createPdfFile } from '../support/files';
 import { openApp } from '../support/members';
 import { getButton, getField, getSheet, getText } from '../support/page';
+import { deferUsageReset } from '../support/plans';
 import { createVideoFile, openComposer, publishPost } from '../support/posts';
 import { expect, test } from '../support/screens';
 
@@ -108,8 +109,9 @@ test('composing a reel and a story', async ({ page, openSeededApp, checkScreen }
   await checkScreen('feed-camera-review');
 });
 
-test('empty, denied, limited and unavailable states', async ({ page, createMember, checkScreen }) => {
+test('empty, denied, limited and unavailable states', async ({ page, server, createMember, checkScreen }) => {
   const member = await createMember({ name: 'Ira Thomas' });
+  await deferUsageReset(server, member);
   await page.addInitScript(() => localStorage.setItem('fake:camera', 'denied'));
   await openApp(page, member);
   await expect(getButton(page, /^Follow /).first()).toBeVisible();

@@ -1,16 +1,10 @@
-import type { Page } from '@playwright/test';
 import { openApp } from '../support/members';
-import { getButton, getTab, getText } from '../support/page';
+import { getButton, getTab, getText, openAccountMenuItem } from '../support/page';
 import { expect, test } from '../support/screens';
-
-async function openOwnFirms(page: Page) {
-  await getButton(page, 'Account menu').click();
-  await getButton(page, 'Firms').click();
-}
 
 test('firm page for an admin', async ({ page, openSeededApp, checkScreen }) => {
   await openSeededApp('pro');
-  await openOwnFirms(page);
+  await openAccountMenuItem(page, 'Firms');
   await expect(getText(page, 'Admin')).toBeVisible();
   await checkScreen('firms-own');
 
@@ -35,7 +29,7 @@ test('firm page for an admin', async ({ page, openSeededApp, checkScreen }) => {
 
 test('firm members and followers', async ({ page, openSeededApp, checkScreen }) => {
   await openSeededApp('pro');
-  await openOwnFirms(page);
+  await openAccountMenuItem(page, 'Firms');
   await getButton(page, 'Iyer & Sethi').click();
   await getButton(page, /Followers$/).click();
   await expect(getButton(page, 'Back')).toBeVisible();
@@ -64,7 +58,7 @@ test('firm members and followers', async ({ page, openSeededApp, checkScreen }) 
 
 test('firm page for an invited member', async ({ page, openSeededApp, checkScreen }) => {
   await openSeededApp('free');
-  await openOwnFirms(page);
+  await openAccountMenuItem(page, 'Firms');
   await getButton(page, 'Backwater Chambers').click();
   await expect(getButton(page, 'Accept invitation')).toBeVisible();
   await checkScreen('firms-page-invitation');
@@ -72,7 +66,7 @@ test('firm page for an invited member', async ({ page, openSeededApp, checkScree
 
 test('firm screens for a new member', async ({ page, createMember, checkScreen }) => {
   await openApp(page, await createMember({ name: 'Noor Fernandes' }));
-  await openOwnFirms(page);
+  await openAccountMenuItem(page, 'Firms');
   await expect(getButton(page, 'Follow Narmada Chambers')).toBeVisible();
   await checkScreen('firms-own-empty');
 

@@ -1,3 +1,4 @@
+import { createJob, sendApplication } from '../support/jobs';
 import { openApp } from '../support/members';
 import { getButton, getField, getText } from '../support/page';
 import { expect, test } from '../support/screens';
@@ -78,4 +79,19 @@ test('job screens for a new member', async ({ page, createMember, checkScreen })
   await getButton(page, 'Posted jobs').click();
   await expect(getText(page, 'No posted jobs')).toBeVisible();
   await checkScreen('jobs-posted-empty');
+});
+
+test('an application to a hidden job', async ({ page, createMember, checkScreen }) => {
+  const [poster, applicant] = await Promise.all([createMember(), createMember()]);
+  await sendApplication(applicant, await createJob(poster));
+  await poster.api.post('/account/deletion', { confirmation: 'DELETE' });
+  await openApp(page, applicant, '/jobs');
+
+  await getButton(page, 'My applications').click();
+  await expect(getText(page, 'Job no longer available')).toBeVisible();
+  await checkScreen('jobs-my-applications-hidden-job');
+
+  await getButton(page, 'Job no longer available, Sent').click();
+  await expect(getButton(page, 'Withdraw application')).toBeVisible();
+  await checkScreen('jobs-application-hidden-job');
 });

@@ -1,9 +1,15 @@
 import type { Page } from '@playwright/test';
 import { createPdfFile, uploadFile } from '../support/files';
 import { openApp, type Member } from '../support/members';
-import { getButton, getField, getTab, getText } from '../support/page';
+import { getButton, getField, getTab, getText, openAccountMenuItem } from '../support/page';
 import { expect, test } from '../support/screens';
 
+async function openOwnProfile(page: Page, member: Member) {
+  await page.goto(`/members/${member.id}`);
+  await expect(getButton(page, 'Edit profile')).toBeVisible();
+}
+
+/** `name` must match no member that another test creates. */
 async function openProfile(page: Page, viewer: Member, name: string) {
   const { data } = await viewer.api.get('/members', { params: { query: name } });
   await page.goto(`/members/${data.items[0].id}`);
@@ -33,7 +39,7 @@ test('profiles of other members', async ({ page, openSeededApp, checkScreen }) =
   await openProfile(page, member, 'Priyamvada');
   await checkScreen('people-profile-long-name');
 
-  await openProfile(page, member, 'Ishaan');
+  await openProfile(page, member, 'Ishaan Varkey');
   await checkScreen('people-profile-request');
 
   await openProfile(page, member, 'Zoya');
@@ -41,7 +47,7 @@ test('profiles of other members', async ({ page, openSeededApp, checkScreen }) =
 });
 
 test('own profile and its forms', async ({ page, openSeededApp, checkScreen }) => {
-  await openProfile(page, await openSeededApp('free'), 'Anika Menon');
+  await openOwnProfile(page, await openSeededApp('free'));
   await checkScreen('people-own-profile');
 
   const screens = [
@@ -120,7 +126,7 @@ test('a new member', async ({ page, createMember, checkScreen }) => {
   await expect(getText(page, 'No notifications yet')).toBeVisible();
   await checkScreen('people-notifications-empty');
 
-  await openProfile(page, member, 'Noor Fernandes');
+  await openOwnProfile(page, member);
   await checkScreen('people-new-profile');
 
   await getButton(page, 'Get verified').click();
@@ -147,8 +153,7 @@ test('a new member', async ({ page, createMember, checkScreen }) => {
 
 test('verification review', async ({ page, openSeededApp, checkScreen }) => {
   await openSeededApp('staff');
-  await getButton(page, 'Account menu').click();
-  await getButton(page, 'Review queue').click();
+  await openAccountMenuItem(page, 'Review queue');
   await expect(getButton(page, 'Reject Harpreet Bedi')).toBeVisible();
   await checkScreen('people-review-queue');
 

@@ -1,4 +1,4 @@
-import { getButton, getTab, getText } from '../support/page';
+import { getButton, getTab, getText, openAccountMenuItem } from '../support/page';
 import { expect, test } from '../support/screens';
 
 test('settings screens', async ({ page, openSeededApp, checkScreen }) => {
@@ -24,8 +24,7 @@ test('settings screens', async ({ page, openSeededApp, checkScreen }) => {
 
 test('moderation screens', async ({ page, openSeededApp, checkScreen }) => {
   await openSeededApp('staff');
-  await getButton(page, 'Account menu').click();
-  await getButton(page, 'Review queue').click();
+  await openAccountMenuItem(page, 'Review queue');
   await getTab(page, 'Reports').click();
   await expect(getButton(page, 'Dismiss').first()).toBeVisible();
   await checkScreen('review-reports');

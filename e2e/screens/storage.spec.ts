@@ -1,5 +1,5 @@
 import { createPdfFile } from '../support/files';
-import { openApp, PASSWORD } from '../support/members';
+import { openApp, PASSWORD, submitCredentials } from '../support/members';
 import { getButton, getField, getSheet, getTab, getText } from '../support/page';
 import { expect, test } from '../support/screens';
 import {
@@ -114,9 +114,7 @@ test('web account page', async ({ page, createMember, checkScreen }) => {
   const member = await createMember();
   await createStoredFile(member, createLargeFile(2e6));
   await page.goto('/manage-plan');
-  await getField(page, 'Email').fill(member.email);
-  await getField(page, 'Password').fill('not the password');
-  await getButton(page, 'Sign in').click();
+  await submitCredentials(page, member.email, 'not the password');
   await expect(page.getByRole('alert')).toBeVisible();
   await checkScreen('web-sign-in');
 

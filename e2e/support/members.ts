@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { create } from 'axios';
+import { getButton, getField } from './page';
+import { setPlan } from './plans';
 import type { TestServer } from './server';
 
 export const PASSWORD = 'correct horse battery';
@@ -39,7 +41,7 @@ export async function registerMember(server: TestServer, { name = 'Anika Menon',
     practiceAreas: ['Civil'],
   });
   if (plan) {
-    await server.executeSql('insert into subscriptions (user_id, plan) values ($1, $2)', [member.id, plan]);
+    await setPlan(server, member, plan);
   }
   if (isStaff) {
     await server.executeSql('update users set is_staff = true where id = $1', [member.id]);
@@ -52,4 +54,11 @@ export async function openApp(page: Page, member: Member, path = '/') {
   await page.goto(`${member.serverUrl}/health`);
   await page.evaluate((session) => localStorage.setItem('secure:session', JSON.stringify(session)), member.session);
   await page.goto(member.serverUrl + path);
+}
+
+/** Fills and submits the sign-in form of the app or of the web account page. */
+export async function submitCredentials(page: Page, email: string, password = PASSWORD) {
+  await getField(page, 'Email').fill(email);
+  await getField(page, 'Password').fill(password);
+  await getButton(page, 'Sign in').click();
 }

@@ -17,3 +17,15 @@ export async function restartOffline(page: Page, path = '/') {
   await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { get: () => false }));
   await page.goto(new URL(path, page.url()).href);
 }
+
+/** Starts on Home. */
+export async function openAccountMenuItem(page: Page, itemName: string) {
+  await getButton(page, 'Account menu').click();
+  await getButton(page, itemName).click();
+}
+
+/** Call before opening the app. Socket.IO confirms a connection with a packet that starts with 40. */
+export async function waitUntilSocketConnects(page: Page) {
+  const socket = await page.waitForEvent('websocket');
+  await socket.waitForEvent('framereceived', ({ payload }) => String(payload).startsWith('40'));
+}

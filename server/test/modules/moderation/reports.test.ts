@@ -138,7 +138,7 @@ it.each([
   ['firm', async (firm) => firm],
   ['job', (firm) => createJob(firm.admin, { firmId: firm.id })],
   ['post', (firm) => publishPost(firm.admin, { firmId: firm.id })],
-])("hides a report about a firm's %s from staff who administer that firm", async (targetType, createTarget) => {
+])('hides a reported %s from staff who administer the firm concerned', async (targetType, createTarget) => {
   const firm = await createFirm();
   const staffAdmin = await createFirmAdmin(firm, { isStaff: true });
 
