@@ -5,6 +5,7 @@ import { setAppServices, type AppServices } from '../../src/services/appServices
 import { createPhoneServices } from '../../src/services/phoneServices';
 import { useNetworkStore } from '../../src/stores/networkStore';
 import { endSession, startSession } from '../../src/stores/sessionStore';
+import './asyncUpdates';
 
 export const SERVER_URL = 'https://pilcrow.example';
 

@@ -5,7 +5,7 @@ import { useVideoPlayer } from 'expo-video';
 import { ReelsScreen } from '../../../src/screens/feed/ReelsScreen';
 import { StoriesScreen } from '../../../src/screens/feed/StoriesScreen';
 import { api } from '../../../src/services/api';
-import { buildMember } from '../../support/account';
+import { buildAccount, buildMember } from '../../support/account';
 import { buildPost, VIDEO_ATTACHMENT } from '../../support/posts';
 import { renderScreen } from '../../support/render';
 import { createMockPlayer } from '../../support/videoPlayer';
@@ -43,6 +43,8 @@ describe('a reel', () => {
   });
 
   it('offers Retry when it fails to load', () => {
+    jest.spyOn(api, 'getAccount').mockResolvedValue(buildAccount());
+
     act(() => void player.emit('statusChange', { status: 'error' }));
 
     expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();

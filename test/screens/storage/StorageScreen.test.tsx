@@ -46,7 +46,8 @@ beforeEach(async () => {
 
 async function pressButtons(...labels: string[]) {
   for (const label of labels) {
-    fireEvent.press(await screen.findByLabelText(label));
+    const button = await screen.findByLabelText(label);
+    await act(async () => fireEvent.press(button));
   }
 }
 

@@ -1,0 +1,8 @@
+import { notifyManager } from '@tanstack/react-query';
+import { act } from '@testing-library/react-native';
+
+// Query notifications and animation frames update components from timers, which React requires to run inside act.
+notifyManager.setNotifyFunction((notify) => act(() => void notify()));
+
+const requestFrame = globalThis.requestAnimationFrame;
+globalThis.requestAnimationFrame = (callback) => requestFrame((timeMs) => act(() => void callback(timeMs)));
