@@ -1,5 +1,4 @@
 import type { Readable } from 'node:stream';
-import { getErrorMessage } from '../utils/errors.js';
 
 /** Inclusive byte offsets. */
 export interface ByteRange {
@@ -18,6 +17,6 @@ export interface BlobStore {
 
 export class BlobStoreError extends Error {
   constructor(operation: 'write' | 'read' | 'delete', key: string, cause: unknown) {
-    super(`Cannot ${operation} blob ${key}: ${getErrorMessage(cause)}`, { cause });
+    super(`Cannot ${operation} blob ${key}: ${String(cause)}`, { cause });
   }
 }

@@ -1,35 +1,4 @@
-import pg from 'pg';
-import { unwrapQueryError } from '../utils/errors.js';
-
-/** Connection exceptions, insufficient resources, and a server that is starting or stopping. */
-const UNAVAILABLE_SQLSTATE_PATTERN = /^(08|53|57P)/;
-
-const NETWORK_ERROR_CODES = [
-  'EAI_AGAIN',
-  'ECONNREFUSED',
-  'ECONNRESET',
-  'EHOSTUNREACH',
-  'ENETUNREACH',
-  'ENOTFOUND',
-  'EPIPE',
-  'ETIMEDOUT',
-];
-
-/** node-postgres gives these errors no code. */
-const DRIVER_MESSAGE_PATTERN = /^Connection terminated|is not queryable$|^timeout exceeded when trying to connect$/;
-
-/** Whether a query failed because of the database's state and not because of its statement. */
-export function isDatabaseUnavailable(error: unknown): boolean {
-  const cause = unwrapQueryError(error);
-  if (cause instanceof pg.DatabaseError) {
-    return cause.severity === 'FATAL' || UNAVAILABLE_SQLSTATE_PATTERN.test(cause.code ?? '');
-  }
-  if (!(cause instanceof Error)) {
-    return false;
-  }
-  const { code = '', message } = cause as NodeJS.ErrnoException;
-  return NETWORK_ERROR_CODES.includes(code) || DRIVER_MESSAGE_PATTERN.test(message);
-}
+import type pg from 'pg';
 
 /**
  * Frees the pool slot of a connection that fails while checked out. The pool watches idle connections only, and

@@ -1,8 +1,7 @@
 import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
-import { BlobStoreError } from '../adapters/blob-store.js';
-import { isDatabaseUnavailable } from '../db/connection-failures.js';
-import { ApiError, isForeignKeyViolation } from '../utils/errors.js';
+import { ApiError } from '../utils/errors.js';
+import { convertServiceError } from '../utils/service-errors.js';
 
 const CODES_BY_STATUS: Record<number, string> = {
   403: 'forbidden',
@@ -10,23 +9,6 @@ const CODES_BY_STATUS: Record<number, string> = {
   415: 'unsupported_media_type',
   429: 'rate_limited',
 };
-
-/** Converts what a service function threw. The details of an unexpected error stay out of the result. */
-export function convertServiceError(error: unknown): ApiError {
-  if (error instanceof ApiError) {
-    return error;
-  }
-  if (isForeignKeyViolation(error)) {
-    return new ApiError(404, 'not_found', 'A referenced resource was deleted during the request');
-  }
-  if (error instanceof BlobStoreError) {
-    return new ApiError(503, 'blob_store_unavailable', 'The blob store is unavailable');
-  }
-  if (isDatabaseUnavailable(error)) {
-    return new ApiError(503, 'database_unavailable', 'The database does not answer');
-  }
-  return new ApiError(500, 'internal_error', 'Internal server error');
-}
 
 function convertRequestError(error: FastifyError): ApiError {
   const { statusCode = 500, message } = error;

@@ -11,7 +11,7 @@ import {
 } from '../modules/messages/schemas.js';
 import { sendMessage } from '../modules/messages/send.js';
 import { ApiError, errorBodySchema } from '../utils/errors.js';
-import { convertServiceError } from './error-handler.js';
+import { convertServiceError } from '../utils/service-errors.js';
 import type { SocketRateLimiter } from './socket-rate-limit.js';
 
 export const acknowledgementSchema = z

@@ -1,24 +1,20 @@
 import type pg from 'pg';
 
-/** Resolves with the socket adapter's next connection once it has run LISTEN. The adapter has no event for this. */
-export function waitForSubscription(pool: pg.Pool): Promise<pg.PoolClient> {
-  return new Promise((resolve) => {
-    function inspectConnection(connection: pg.PoolClient): void {
-      connection.once('drain', () => {
-        if (connection.listenerCount('notification') > 0) {
-          pool.off('acquire', inspectConnection);
-          resolve(connection);
-        }
-      });
-    }
-    pool.on('acquire', inspectConnection);
-  });
-}
-
-/** Calls `onRestored` each time the adapter has replaced a lost connection, starting with `connection`. */
-export function watchSubscription(pool: pg.Pool, connection: pg.PoolClient, onRestored: () => void): void {
-  connection.once('end', async () => {
-    watchSubscription(pool, await waitForSubscription(pool), onRestored);
-    onRestored();
-  });
+/**
+ * The part of `pool` that the socket adapter uses. The adapter calls `connect` only to run LISTEN, at its start
+ * and after a lost connection. It has no event for that, so this calls `onSubscribed` each time LISTEN has run.
+ */
+export function createAdapterPool(pool: pg.Pool, onSubscribed: () => void): pg.Pool {
+  async function acquireConnection(): Promise<pg.PoolClient> {
+    const connection = await pool.connect();
+    // The adapter reconnects after a failed LISTEN and again on `end`, and would then deliver each event twice.
+    const cancelSecondReconnection = (): void => void connection.removeAllListeners('end');
+    connection.once('error', cancelSecondReconnection);
+    connection.once('drain', () => {
+      connection.off('error', cancelSecondReconnection);
+      onSubscribed();
+    });
+    return connection;
+  }
+  return { query: pool.query.bind(pool), connect: acquireConnection } as pg.Pool;
 }

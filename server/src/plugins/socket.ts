@@ -8,7 +8,7 @@ import { assertDatabaseReachable, type Database } from '../db/client.js';
 import { authenticateAccessToken, hashToken } from '../modules/auth/sessions.js';
 import { convertSocketError, registerSocketEvents } from './socket-events.js';
 import { createSocketRateLimiter, type SocketRateLimiter } from './socket-rate-limit.js';
-import { waitForSubscription, watchSubscription } from './socket-subscription.js';
+import { createAdapterPool } from './socket-subscription.js';
 
 /** Closes a connection that has not authenticated. */
 const HANDSHAKE_TIMEOUT_MS = 20_000;
@@ -21,24 +21,25 @@ const handshakeSchema = z.object({ accessToken: z.string().catch('') });
 /** Resolves once the adapter's connection has run LISTEN. Closing the adapter earlier would leak that connection. */
 export async function createSocketServer(app: FastifyInstance, db: Database): Promise<SocketServer> {
   await assertDatabaseReachable(db);
-  const subscription = waitForSubscription(db.$client);
-  const io: SocketServer = new Server(app.server, {
-    // Without HTTP long-polling, several processes need no sticky sessions.
-    transports: ['websocket'],
-    serveClient: false,
-    connectTimeout: HANDSHAKE_TIMEOUT_MS,
-    maxHttpBufferSize: app.initialConfig.bodyLimit,
-    adapter: createAdapter(db.$client, {
-      errorHandler: (error) => app.log.error({ err: error }, 'Socket adapter failed'),
-    }),
+  return new Promise((resolve) => {
+    const adapterPool = createAdapterPool(db.$client, () => {
+      // Open sockets have missed other processes' events and revocations. Reconnecting makes them authenticate and catch up.
+      for (const socket of io.sockets.sockets.values()) {
+        socket.conn.close();
+      }
+      resolve(io);
+    });
+    const io: SocketServer = new Server(app.server, {
+      // Without HTTP long-polling, several processes need no sticky sessions.
+      transports: ['websocket'],
+      serveClient: false,
+      connectTimeout: HANDSHAKE_TIMEOUT_MS,
+      maxHttpBufferSize: app.initialConfig.bodyLimit,
+      adapter: createAdapter(adapterPool, {
+        errorHandler: (error) => app.log.error({ err: error }, 'Socket adapter failed'),
+      }),
+    });
   });
-  watchSubscription(db.$client, await subscription, () => {
-    // Other processes' events and revocations were lost meanwhile. A client that reconnects authenticates and catches up.
-    for (const socket of io.sockets.sockets.values()) {
-      socket.conn.close();
-    }
-  });
-  return io;
 }
 
 async function authenticateSocket(

@@ -4,9 +4,9 @@ import type { FastifyInstance } from 'fastify';
 import pg from 'pg';
 import PgBoss from 'pg-boss';
 import type { Context } from '../context.js';
-import { isDatabaseUnavailable } from '../db/connection-failures.js';
 import { acquireTransactionLock } from '../db/locks.js';
 import { deleteStaleTemporaryDirectories } from '../modules/files/temporary-files.js';
+import { isDatabaseUnavailable } from '../utils/service-errors.js';
 import { workers } from './registry.js';
 import type { Worker } from './worker.js';
 

@@ -2,7 +2,7 @@ import formBody from '@fastify/formbody';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Routes } from '../../context.js';
-import { convertServiceError } from '../../plugins/error-handler.js';
+import { convertServiceError } from '../../utils/service-errors.js';
 import { signInBodySchema } from '../auth/schemas.js';
 import { pageOptions, registerViews, SEE_OTHER } from '../web/views.js';
 import { registerDataRoutes } from './data-routes.js';
