@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, type FC, type PropsWithChildren } from 'react';
 import { useColorScheme } from 'react-native';
-import { MD3DarkTheme, MD3LightTheme, ThemeProvider as PaperThemeProvider } from 'react-native-paper';
+import { DefaultTheme, ThemeProvider as PaperThemeProvider } from 'react-native-paper';
 import { DARK_COLORS, LIGHT_COLORS } from '../constants';
 import { ColorsContext } from '../hooks/useTheme';
 import { getAppServices } from '../services/appServices';
@@ -12,10 +12,11 @@ export const ThemeProvider: FC<PropsWithChildren> = ({ children }) => {
   const systemScheme = useColorScheme();
   const isDark = (preference === 'system' ? systemScheme : preference) === 'dark';
   const colors = isDark ? DARK_COLORS : LIGHT_COLORS;
-  const paperTheme = useMemo(() => {
-    const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
-    return { ...baseTheme, colors: { ...baseTheme.colors, ...colors } };
-  }, [isDark, colors]);
+  // Importing MD3LightTheme or MD3DarkTheme would bundle all of Paper: its Babel plugin does not map them.
+  const paperTheme = useMemo(
+    () => ({ ...DefaultTheme, dark: isDark, colors: { ...DefaultTheme.colors, ...colors } }),
+    [isDark, colors],
+  );
   useEffect(() => {
     getAppServices().setNativeColorScheme(preference === 'system' ? 'unspecified' : preference);
   }, [preference]);
