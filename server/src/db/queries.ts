@@ -1,5 +1,5 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import type { Database } from './client.js';
+import type { Executor } from './client.js';
 
 /** A literal, a column or a placeholder. */
 export type SqlValue<Literal> = Literal | SQLWrapper;
@@ -11,9 +11,9 @@ export interface PreparedQuery<Row> {
 export const viewerIdPlaceholder = sql.placeholder('viewerId');
 export const nowPlaceholder = sql.placeholder('now');
 
-/** Builds a prepared statement once per database, so a request skips SQL generation and planning. */
-export function definePreparedQuery<Query>(prepareQuery: (db: Database) => Query): (db: Database) => Query {
-  const queries = new WeakMap<Database, Query>();
+/** Builds a prepared statement once per executor, so a request skips SQL generation and planning. */
+export function definePreparedQuery<Query>(prepareQuery: (db: Executor) => Query): (db: Executor) => Query {
+  const queries = new WeakMap<Executor, Query>();
   return (db) => {
     const query = queries.get(db) ?? prepareQuery(db);
     queries.set(db, query);

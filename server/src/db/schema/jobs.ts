@@ -57,7 +57,6 @@ export const jobs = pgTable(
     index().on(table.status, table.createdAt, table.id),
     index().on(table.status, table.level, table.createdAt, table.id),
     index().using('gin', table.searchVector),
-    index().using('gin', table.practiceAreas),
     index('jobs_location_trigram_index').using('gin', sql`location gin_trgm_ops`),
     check('jobs_one_owner', sql`num_nonnulls(firm_id, owner_id) = 1`),
     check('jobs_closing_date_has_time', sql`(closes_on is null) = (closes_at is null)`),

@@ -28,6 +28,9 @@ export const judgments = pgTable(
     index('judgments_free_index')
       .on(table.decidedOn, table.id)
       .where(sql`${table.isFree}`),
+    index('judgments_withdrawn_index')
+      .on(table.id)
+      .where(sql`${table.withdrawnAt} is not null`),
   ],
 );
 

@@ -38,6 +38,9 @@ export const users = pgTable(
       .on(table.id)
       .where(sql`not is_active`),
     index().on(table.createdAt),
+    index('users_suspended_index')
+      .on(table.suspendedAt, table.id)
+      .where(sql`not is_active`),
   ],
 );
 

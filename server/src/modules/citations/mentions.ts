@@ -19,8 +19,8 @@ function getSourceId(source: MentionSource): string {
   return 'questionId' in source ? source.questionId : source.answerId;
 }
 
-/** Replaces the record of what `source` cites and quotes. Call it on creation and after each edit. */
-export async function recordMentions(
+/** Records what a new `source` cites and quotes. */
+export async function insertMentions(
   executor: Executor,
   source: MentionSource,
   { text, quotedParagraphId, createdAt }: MentionContent,
@@ -31,11 +31,20 @@ export async function recordMentions(
     ...Array.from(citationKeys, (citationKey) => ({ citationKey })),
     ...(quotedParagraphId ? [{ quotedJudgmentId }] : []),
   ];
-  await executor.delete(mentions).where(eq(mentions.sourceId, getSourceId(source)));
   if (targets.length > 0) {
     await executor
       .insert(mentions)
       .values(targets.map((target) => ({ ...source, ...target, createdAt })))
       .onConflictDoNothing();
   }
+}
+
+/** Replaces the record of what `source` cites and quotes. */
+export async function recordMentions(
+  executor: Executor,
+  source: MentionSource,
+  content: MentionContent,
+): Promise<void> {
+  await executor.delete(mentions).where(eq(mentions.sourceId, getSourceId(source)));
+  await insertMentions(executor, source, content);
 }

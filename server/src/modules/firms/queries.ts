@@ -22,7 +22,7 @@ import { createTextSchema } from '../../utils/schemas.js';
 import type { Firm, FirmListItem, FirmSearchQuery, Membership, OwnFirmsQuery } from './schemas.js';
 
 const SUGGESTION_COUNT = 3;
-const SUGGESTION_CANDIDATE_COUNT = 30;
+const SUGGESTION_CANDIDATE_COUNT = sql.raw('30');
 
 const slugCursorSchema = createTextSchema(1, 500);
 const isFirmVisible = buildFirmVisibilityCondition(firms.id);
@@ -91,23 +91,21 @@ const getSearchQueries = definePreparedQuery((db) => {
   };
 });
 
-const getSuggestionsQuery = definePreparedQuery((db) => {
-  const candidates = db
-    .select({ id: firms.id })
-    .from(firms)
-    .where(and(not(listItemSelection.isFollowing), isFirmVisible))
-    .orderBy(desc(firms.followerCount), desc(firms.id))
-    .limit(SUGGESTION_CANDIDATE_COUNT)
-    .as('candidate');
-  return db
+const isSuggestionCandidate = sql`${firms.id} = any(array(
+  select ${firms.id} from ${firms} where ${not(listItemSelection.isFollowing)} and ${isFirmVisible}
+  order by ${firms.followerCount} desc, ${firms.id} desc limit ${SUGGESTION_CANDIDATE_COUNT}
+))`;
+
+const getSuggestionsQuery = definePreparedQuery((db) =>
+  db
     .select(listItemSelection)
-    .from(candidates)
-    .innerJoin(firms, eq(firms.id, candidates.id))
+    .from(firms)
     .innerJoin(users, eq(users.id, viewerIdPlaceholder))
+    .where(isSuggestionCandidate)
     .orderBy(desc(sql`${firms.practiceAreas} && ${users.practiceAreas}`), desc(firms.followerCount), firms.slug)
     .limit(SUGGESTION_COUNT)
-    .prepare('list_suggested_firms');
-});
+    .prepare('list_suggested_firms'),
+);
 
 const getOwnFirmsQuery = definePreparedQuery((db) =>
   db

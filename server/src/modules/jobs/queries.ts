@@ -1,8 +1,10 @@
 import { and, desc, eq, ilike, or, sql, type SQL } from 'drizzle-orm';
 import { buildJobOpenCondition, buildJobVisibilityCondition } from '../../authorization/jobs.js';
 import type { Context } from '../../context.js';
+import type { Executor } from '../../db/client.js';
 import { definePreparedQuery, nowPlaceholder, viewerIdPlaceholder } from '../../db/queries.js';
 import { jobs } from '../../db/schema/jobs.js';
+import { runWithCustomPlans } from '../../db/transactions.js';
 import { buildPrefixQuery, buildWordMatchCondition } from '../../db/word-search.js';
 import { requireFound } from '../../utils/errors.js';
 import {
@@ -18,7 +20,7 @@ import type { Job, JobListItem, JobSearchQuery } from './schemas.js';
 import { jobListItemSelection, ownApplication, ownApplicationJoinCondition } from './selection.js';
 
 type ListJobs = (
-  context: Context,
+  context: Pick<Context, 'clock'> & { db: Executor },
   viewerId: string,
   page: PageQuery,
   parameters?: object,
@@ -56,7 +58,8 @@ const SEARCH_FILTERS = [
   { name: 'location', condition: ilike(jobs.location, sql.placeholder('locationPattern')) },
   {
     name: 'practiceArea',
-    condition: sql`${jobs.practiceAreas} @> array[${sql.placeholder('practiceArea')}::practice_area]`,
+    // `array_position` has no selectivity estimate, so the plan reads jobs in date order and stops at a full page.
+    condition: sql`array_position(${jobs.practiceAreas}, ${sql.placeholder('practiceArea')}) is not null`,
   },
   { name: 'isRemote', condition: eq(jobs.isRemote, sql.placeholder('isRemote')) },
 ] as const;
@@ -73,11 +76,14 @@ export function searchJobs(context: Context, viewerId: string, search: JobSearch
   searchesByStatementName.set(statementName, listJobs);
 
   const { query = '', location = '' } = search;
-  return listJobs(context, viewerId, search, {
+  const parameters = {
     ...search,
     prefixQuery: buildPrefixQuery(query),
     locationPattern: `%${location.replace(/[\\%_]/g, '\\$&')}%`,
-  });
+  };
+  return query || location
+    ? runWithCustomPlans(context.db, (db) => listJobs({ ...context, db }, viewerId, search, parameters))
+    : listJobs(context, viewerId, search, parameters);
 }
 
 const listOpenFirmJobs = defineJobList('list_firm_jobs', and(eq(jobs.firmId, sql.placeholder('firmId')), isJobOpen));

@@ -1,7 +1,7 @@
 import { and, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../../context.js';
-import type { Database } from '../../db/client.js';
+import type { Executor } from '../../db/client.js';
 import { judgments } from '../../db/schema/judgments.js';
 import { buildPage, decodeCursor } from '../../utils/pagination.js';
 import { selectJudgmentListing } from '../judgments/listing.js';
@@ -18,7 +18,7 @@ function buildCursorCondition(cursor: string, sort: JudgmentSearchQuery['sort'])
   return sql`(${judgments.decidedOn}, ${judgments.id}) ${operator} (${decidedOn}::date, ${id}::uuid)`;
 }
 
-async function countJudgments(db: Database, condition: SQL): Promise<number | null> {
+async function countJudgments(db: Executor, condition: SQL): Promise<number | null> {
   const rowCount = await db.$count(
     sql`(select from ${judgments} where ${condition} limit ${MAX_COUNTED_ROWS + 1}) counted`,
   );
@@ -27,20 +27,18 @@ async function countJudgments(db: Database, condition: SQL): Promise<number | nu
 
 /** Lists the library by date, for a request without a query. */
 export async function browseJudgments(
-  { db, clock }: Pick<Context, 'db' | 'clock'>,
+  { db, clock }: Pick<Context, 'clock'> & { db: Executor },
   viewerId: string,
   request: JudgmentSearchQuery,
 ): Promise<JudgmentSearchPage> {
   const { cursor, limit, sort } = request;
   const condition = buildFilterCondition(request);
-  const [rows, totalCount] = await Promise.all([
-    db
-      .select({ ...selectJudgmentListing(viewerId, clock.getNow()), snippet: sql<null>`null` })
-      .from(judgments)
-      .where(and(condition, cursor ? buildCursorCondition(cursor, sort) : undefined))
-      .orderBy(...buildDateOrder(sort))
-      .limit(limit + 1),
-    cursor ? null : countJudgments(db, condition),
-  ]);
+  const rows = await db
+    .select({ ...selectJudgmentListing(viewerId, clock.getNow()), snippet: sql<null>`null` })
+    .from(judgments)
+    .where(and(condition, cursor ? buildCursorCondition(cursor, sort) : undefined))
+    .orderBy(...buildDateOrder(sort))
+    .limit(limit + 1);
+  const totalCount = cursor ? null : await countJudgments(db, condition);
   return { ...buildPage(rows, limit, (row) => [row.decidedOn, row.id]), totalCount };
 }

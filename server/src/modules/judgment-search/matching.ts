@@ -1,5 +1,5 @@
-import { sql, type SQL } from 'drizzle-orm';
-import type { Database } from '../../db/client.js';
+import { and, sql, type SQL } from 'drizzle-orm';
+import type { Executor } from '../../db/client.js';
 import {
   searchDocuments,
   searchPassages,
@@ -69,19 +69,25 @@ function buildSeekCondition(requiredTerm: WeightedTerm | undefined): SQL {
     : sql`true`;
 }
 
+/** `substr` reads one chunk of a filter that is stored out of line, where `get_bit` alone would read all of it. */
+function buildFilterBitCondition(hash: number): SQL {
+  return sql`get_bit(substr(bits, 1 + ${Math.floor(hash / 8)} % octet_length(bits), 1), ${hash % 8}) = 1`;
+}
+
 /** A scalar subquery runs once per candidate and stops at the outer limit. `EXISTS` may become a full scan. */
 function buildPhraseCondition(phrases: string[][]): SQL {
   const hashes = phrases.flatMap(getWordPairHashes).slice(0, MAX_PHRASE_HASH_COUNT);
   return sql`(
-    select bool_and((
-      select true from ${searchPassages} passage
-      where passage.document_id = phrase_filter.document_id and passage.words @@ phrase
-      limit 1
-    ) is not null)
-    from ${searchPhraseFilters} phrase_filter, unnest(${sql.param(phrases.map(formatPhraseQuery))}::tsquery[]) phrase
-    where phrase_filter.document_id = candidate.document_id and 1 = all(
-      select get_bit(bits, hash % (octet_length(bits) * 8)) from unnest(${sql.param(hashes)}::integer[]) hash
+    select (
+      select bool_and((
+        select true from ${searchPassages} passage
+        where passage.document_id = phrase_filter.document_id and passage.words @@ phrase
+        limit 1
+      ) is not null)
+      from unnest(${sql.param(phrases.map(formatPhraseQuery))}::tsquery[]) phrase
     )
+    from ${searchPhraseFilters} phrase_filter
+    where ${and(sql`phrase_filter.document_id = candidate.document_id`, ...hashes.map(buildFilterBitCondition))}
   )`;
 }
 
@@ -105,7 +111,7 @@ function selectRequiredPhraseTerms({ query, terms }: Search): string[] {
 }
 
 /** Ranks by BM25, then verifies phrases in rank order until it has `rowLimit` documents. */
-async function matchDocuments(db: Database, search: Search, keywords: string[], rowLimit: number): Promise<Matches> {
+async function matchDocuments(db: Executor, search: Search, keywords: string[], rowLimit: number): Promise<Matches> {
   const { request, query, terms, namedIds } = search;
   const requiredTerms = new Set([...keywords, ...selectRequiredPhraseTerms(search)]);
   const isRequired = ({ term }: WeightedTerm): boolean => requiredTerms.has(term);
@@ -143,7 +149,7 @@ async function matchDocuments(db: Database, search: Search, keywords: string[], 
  * The first `rowLimit` matches in the requested order. A match has every phrase. It has every word of a short
  * query too, unless no judgment does.
  */
-export async function findMatches(db: Database, search: Search, rowLimit: number): Promise<Matches> {
+export async function findMatches(db: Executor, search: Search, rowLimit: number): Promise<Matches> {
   const { query, terms, namedIds } = search;
   const knownTerms = new Set(terms.map(({ term }) => term));
   if (!query.phraseTerms.every((term) => knownTerms.has(term))) {

@@ -1,5 +1,5 @@
 import { and, arrayOverlaps, desc, eq, inArray, sql } from 'drizzle-orm';
-import type { Database } from '../../db/client.js';
+import type { Executor } from '../../db/client.js';
 import { judgmentCitationKeys, searchDocuments, searchPartySpellings } from '../../db/schema/judgment-search.js';
 import { judgments } from '../../db/schema/judgments.js';
 import { buildFilterCondition } from './filters.js';
@@ -16,7 +16,7 @@ const MAX_UNCERTAIN_MATCH_COUNT = 3;
 const MIN_NAME_LENGTH = 3;
 
 /** For each name, the words of titles that equal it or differ by a typo. */
-async function findSpellings(db: Database, names: string[]): Promise<string[][]> {
+async function findSpellings(db: Executor, names: string[]): Promise<string[][]> {
   const rows = await db
     .selectDistinct({ word: searchPartySpellings.word })
     .from(searchPartySpellings)
@@ -24,7 +24,7 @@ async function findSpellings(db: Database, names: string[]): Promise<string[][]>
   return names.map((name) => rows.map(({ word }) => word).filter((word) => isSpellingVariant(name, word)));
 }
 
-async function findByCitation(db: Database, request: JudgmentSearchQuery, keys: string[]): Promise<number[]> {
+async function findByCitation(db: Executor, request: JudgmentSearchQuery, keys: string[]): Promise<number[]> {
   const rows = await db
     .selectDistinct({ id: searchDocuments.id })
     .from(judgmentCitationKeys)
@@ -38,7 +38,7 @@ async function findByCitation(db: Database, request: JudgmentSearchQuery, keys: 
 
 /** Titles that have every name of the query. Initials and numbers only affect the order. */
 async function findByPartyNames(
-  db: Database,
+  db: Executor,
   request: JudgmentSearchQuery,
   query: ParsedQuery,
   terms: WeightedTerm[],
@@ -72,7 +72,7 @@ async function findByPartyNames(
 
 /** The document ids of the judgments that a query names by citation or else by parties, best first. */
 export async function findNamedDocuments(
-  db: Database,
+  db: Executor,
   request: JudgmentSearchQuery,
   query: ParsedQuery,
   terms: WeightedTerm[],

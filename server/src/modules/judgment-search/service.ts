@@ -1,8 +1,10 @@
 import { z } from 'zod';
 import type { Context } from '../../context.js';
 import type { Database } from '../../db/client.js';
+import { runWithCustomPlans } from '../../db/transactions.js';
 import { decodeCursor, encodeCursor } from '../../utils/pagination.js';
 import { browseJudgments } from './browsing.js';
+import { hasFilters } from './filters.js';
 import { findMatches, type Search } from './matching.js';
 import { findNamedDocuments } from './named-judgments.js';
 import { parseQuery } from './query-parser.js';
@@ -43,15 +45,21 @@ export async function searchJudgments(
   request: JudgmentSearchQuery,
 ): Promise<JudgmentSearchPage> {
   if (request.query === '') {
-    return browseJudgments(context, viewerId, request);
+    return hasFilters(request)
+      ? runWithCustomPlans(context.db, (db) => browseJudgments({ ...context, db }, viewerId, request))
+      : browseJudgments(context, viewerId, request);
   }
   const { db } = context;
   const start = request.cursor ? decodeCursor(request.cursor, rankKeySchema) : 0;
   const end = start + request.limit;
   const query = parseQuery(request.query);
   const terms = await getWeightedTerms(db, query);
-  const search = { request, query, terms, namedIds: await findNamedDocuments(db, request, query, terms) };
-  const { documentIds, totalCount } = await findMatches(db, search, Math.max(end + 1, RERANKED_DOCUMENT_COUNT));
+  const namedIds = await runWithCustomPlans(db, (executor) => findNamedDocuments(executor, request, query, terms));
+  const search = { request, query, terms, namedIds };
+  const rowLimit = Math.max(end + 1, RERANKED_DOCUMENT_COUNT);
+  const { documentIds, totalCount } = await runWithCustomPlans(db, (executor) =>
+    findMatches(executor, search, rowLimit),
+  );
   const documents = await rankPage(db, search, documentIds, start, end);
   return {
     items: await loadResults(context, viewerId, search, documents),

@@ -29,32 +29,39 @@ const secondDegreeCandidates = sql`
   ) second_degree
 `;
 
+const isSuggestible = and(
+  sql`${users.id} <> ${viewerIdPlaceholder}`,
+  buildMemberVisibilityCondition(viewerIdPlaceholder, users.id),
+  buildProfileDetailsCondition(viewerIdPlaceholder),
+  sql`not ${buildConnectionCondition(viewerIdPlaceholder, users.id)}`,
+  sql`not exists (select from connection_requests where sender_id = ${viewerIdPlaceholder} and recipient_id = ${users.id})`,
+  sql`not exists (select from connection_requests where recipient_id = ${viewerIdPlaceholder} and sender_id = ${users.id})`,
+);
+
+const bestFirst = sql`order by mutual_count desc, shares_practice_area desc, is_verified desc, name`;
+
+/** OFFSET 0 keeps the sort below the filter, so only as many candidates are checked as the list needs. */
 const suggestionQuery = sql`(
-  select ${users.id}, mutual_name, row_number() over (
-    order by mutual_count desc, ${users.practiceAreas} && ${viewerPracticeAreas} desc, ${users.isVerified} desc, ${users.name}
-  ) as rank
+  select id, mutual_name, row_number() over (${bestFirst} rows unbounded preceding) as rank
   from (
-    select id, count(mutual_name) as mutual_count, min(mutual_name) as mutual_name
+    select candidate.*, ${users.practiceAreas} && ${viewerPracticeAreas} as shares_practice_area, ${users.isVerified}, ${users.name}
     from (
-      ${secondDegreeCandidates}
-      union all (
-        select id, null from users where is_active and practice_areas && ${viewerPracticeAreas}
-        order by created_at desc limit ${NEW_MEMBER_SAMPLE_SIZE}
-      )
-      union all (select id, null from users where is_active order by created_at desc limit ${SUGGESTION_COUNT})
-    ) samples
-    group by id
-  ) candidate
-  join ${users} on ${users.id} = candidate.id
-  where ${and(
-    sql`${users.id} <> ${viewerIdPlaceholder}`,
-    buildMemberVisibilityCondition(viewerIdPlaceholder, users.id),
-    buildProfileDetailsCondition(viewerIdPlaceholder),
-    sql`not ${buildConnectionCondition(viewerIdPlaceholder, users.id)}`,
-    sql`not exists (select from connection_requests where sender_id = ${viewerIdPlaceholder} and recipient_id = ${users.id})`,
-    sql`not exists (select from connection_requests where recipient_id = ${viewerIdPlaceholder} and sender_id = ${users.id})`,
-  )}
-  order by rank limit ${SUGGESTION_COUNT}
+      select id, count(mutual_name) as mutual_count, min(mutual_name) as mutual_name
+      from (
+        ${secondDegreeCandidates}
+        union all (
+          select id, null from users where is_active and practice_areas && ${viewerPracticeAreas}
+          order by created_at desc limit ${NEW_MEMBER_SAMPLE_SIZE}
+        )
+        union all (select id, null from users where is_active order by created_at desc limit ${SUGGESTION_COUNT})
+      ) samples
+      group by id
+    ) candidate
+    join ${users} on ${users.id} = candidate.id
+    ${bestFirst} offset 0
+  ) sorted_candidate
+  where (select true from ${users} where ${users.id} = sorted_candidate.id and ${isSuggestible})
+  ${bestFirst} limit ${SUGGESTION_COUNT}
 ) suggestion`;
 
 const getSuggestionsQuery = definePreparedQuery((db) =>

@@ -1,11 +1,13 @@
 import { addHours } from 'date-fns';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { buildFirmAdminCondition, buildFirmVisibilityCondition } from '../../authorization/firms.js';
 import type { Context } from '../../context.js';
+import { definePreparedQuery } from '../../db/queries.js';
 import { firms } from '../../db/schema/firms.js';
 import { posts } from '../../db/schema/posts.js';
+import { runTransaction } from '../../db/transactions.js';
 import { ApiError, requireFound } from '../../utils/errors.js';
-import { recordMentions } from '../citations/mentions.js';
+import { insertMentions, recordMentions } from '../citations/mentions.js';
 import { assertParagraphReadable } from '../citations/quotes.js';
 import { spendPostAllowance } from '../plans/allowances.js';
 import { attachMedia } from './media.js';
@@ -13,6 +15,27 @@ import type { CreatePostBody, Post, UpdatePostBody } from './schemas.js';
 import { getOwnPost, getPost } from './service.js';
 
 const STORY_LIFETIME_HOURS = 24;
+
+const getInsertQuery = definePreparedQuery((db) =>
+  db
+    .insert(posts)
+    .values({
+      authorId: sql.placeholder('authorId'),
+      firmId: sql.placeholder('firmId'),
+      clientId: sql.placeholder('clientId'),
+      kind: sql.placeholder('kind'),
+      text: sql.placeholder('text'),
+      visibility: sql.placeholder('visibility'),
+      tags: sql.placeholder('tags'),
+      quotedParagraphId: sql.placeholder('quotedParagraphId'),
+      // Wrapped, because Drizzle's timestamp encoder throws on a null placeholder value.
+      expiresAt: sql`${sql.placeholder('expiresAt')}`,
+      createdAt: sql.placeholder('createdAt'),
+    })
+    .onConflictDoNothing({ target: [posts.authorId, posts.clientId] })
+    .returning()
+    .prepare('insert_post'),
+);
 
 function assertContentValid(
   { text, visibility }: UpdatePostBody,
@@ -52,19 +75,16 @@ export async function createPost(
 
   const createdAt = context.clock.getNow();
   const expiresAt = fields.kind === 'story' ? addHours(createdAt, STORY_LIFETIME_HOURS) : null;
-  await context.db.transaction(async (transaction) => {
-    const [post] = await transaction
-      .insert(posts)
-      .values({ ...fields, authorId, createdAt, expiresAt })
-      .onConflictDoNothing({ target: [posts.authorId, posts.clientId] })
-      .returning();
+  const values = { firmId: null, quotedParagraphId: null, ...fields, authorId, createdAt, expiresAt };
+  await runTransaction(context.db, async (transaction) => {
+    const [post] = await getInsertQuery(transaction).execute(values);
     // A repeated clientId inserts no row and spends no allowance.
     if (post) {
       await spendPostAllowance(transaction, authorId, createdAt);
       await attachMedia(transaction, post, uploadIds);
     }
     if (post && post.kind !== 'story') {
-      await recordMentions(transaction, { postId: post.id }, post);
+      await insertMentions(transaction, { postId: post.id }, post);
     }
   });
   return getOwnPost(context, authorId, fields.clientId);

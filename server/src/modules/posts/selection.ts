@@ -1,4 +1,5 @@
 import { sql } from 'drizzle-orm';
+import { selectBlockedMemberIds } from '../../authorization/members.js';
 import { buildPostManagementCondition } from '../../authorization/posts.js';
 import type { Database } from '../../db/client.js';
 import { buildSubquery, nowPlaceholder, viewerIdPlaceholder } from '../../db/queries.js';
@@ -22,10 +23,8 @@ export const isOnMemberTimeline = sql`${isPostOrReel} and ${posts.firmId} is nul
 /** The stored counter, less the comments that a block hides from the viewer. */
 const visibleCommentCount = buildSubquery<number>(sql`
   select ${posts.commentCount} - count(*)::integer from comments blocked_comment
-  where blocked_comment.post_id = ${posts.id} and blocked_comment.author_id = any(array(
-    select blocked_id from blocks where blocker_id = ${viewerIdPlaceholder}
-    union all select blocker_id from blocks where blocked_id = ${viewerIdPlaceholder}
-  ))
+  where ${posts.commentCount} > 0 and blocked_comment.post_id = ${posts.id}
+    and blocked_comment.author_id = any(array${selectBlockedMemberIds(viewerIdPlaceholder)})
 `);
 
 /** Needs the `viewerId` and `now` placeholders. */
@@ -48,7 +47,8 @@ export const postSelection = {
   commentCount: visibleCommentCount,
   isLiked: buildSubquery<boolean>(sql`
     coalesce((
-      select true from post_likes own_like where own_like.post_id = ${posts.id} and own_like.user_id = ${viewerIdPlaceholder}
+      select true from post_likes own_like
+      where ${posts.likeCount} > 0 and own_like.post_id = ${posts.id} and own_like.user_id = ${viewerIdPlaceholder}
     ), false)
   `),
   canManage: buildSubquery<boolean>(buildPostManagementCondition(viewerIdPlaceholder)),

@@ -2,9 +2,10 @@ import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import { buildProfileAccessCondition } from '../../authorization/profiles.js';
 import { buildAnswerVisibilityCondition, buildQuestionVisibilityCondition } from '../../authorization/questions.js';
 import type { Context } from '../../context.js';
-import type { Database } from '../../db/client.js';
+import type { Executor } from '../../db/client.js';
 import { definePreparedQuery, nowPlaceholder, viewerIdPlaceholder, type PreparedQuery } from '../../db/queries.js';
 import { answers, questions } from '../../db/schema/questions.js';
+import { runWithCustomPlans } from '../../db/transactions.js';
 import {
   buildBeforeCursorCondition,
   buildNewestFirstPage,
@@ -27,8 +28,8 @@ const VIEW_CONDITIONS: Record<View, SQL | undefined> = {
 /** Without punctuation, the words are safe in `tsquery` syntax. */
 const splitWords = (text: string): string[] => text.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
 
-/** A search is an unnamed statement, which PostgreSQL plans for its own words. */
-function prepareListQuery(db: Database, view: View, searchCondition?: SQL): PreparedQuery<QuestionSummary> {
+/** A search is an unnamed statement. */
+function prepareListQuery(db: Executor, view: View, searchCondition?: SQL): PreparedQuery<QuestionSummary> {
   return db
     .select(questionSummarySelection)
     .from(questions)
@@ -63,13 +64,17 @@ export async function listQuestions(
   viewerId: string,
   { view, practiceArea, query, ...page }: ListQuestionsQuery,
 ): Promise<Page<QuestionSummary>> {
-  const listQuery = query ? prepareListQuery(db, view, buildSearchCondition(query)) : getListQueries(db)[view];
-  const rows = await listQuery.execute({
+  const parameters = {
     viewerId,
     requiredTags: practiceArea ? [practiceArea] : [],
     now: clock.getNow(),
     ...getPageParameters(page),
-  });
+  };
+  const rows = await (query
+    ? runWithCustomPlans(db, (transaction) =>
+        prepareListQuery(transaction, view, buildSearchCondition(query)).execute(parameters),
+      )
+    : getListQueries(db)[view].execute(parameters));
   return buildNewestFirstPage(rows, page.limit);
 }
 
@@ -83,16 +88,21 @@ export function listSimilarQuestions(
   title: string,
 ): Promise<QuestionSummary[]> {
   const lexemes = sql`unnest(tsvector_to_array(to_tsvector('english', ${splitWords(title).slice(0, 20).join(' ')})))`;
+  const anyLexeme = sql`(select string_agg(quote_literal(lexeme), ' | ')::tsquery from ${lexemes} lexeme)`;
+  // The index evaluates `a & (b | c) | b & c` in linear time, and a list of all pairs in quadratic time.
   const anyTwoLexemes = sql`(
-    select string_agg(format('%L & %L', first_lexeme, second_lexeme), ' | ')::tsquery
-    from ${lexemes} first_lexeme join ${lexemes} second_lexeme on first_lexeme < second_lexeme
+    select string_agg(clause, ' | ')::tsquery from (
+      select format('%L & (%s)', first_lexeme, string_agg(quote_literal(second_lexeme), ' | ')) as clause
+      from ${lexemes} first_lexeme join ${lexemes} second_lexeme on first_lexeme < second_lexeme
+      group by first_lexeme
+    ) clauses
   )`;
   const candidateIds = sql`(select id from questions where search_vector @@ ${anyTwoLexemes} limit ${MAX_SIMILAR_CANDIDATE_COUNT})`;
   return db
     .select(questionSummarySelection)
     .from(questions)
     .where(and(sql`${questions.id} in ${candidateIds}`, buildQuestionVisibilityCondition(viewerIdPlaceholder)))
-    .orderBy(desc(sql`ts_rank(${questions.searchVector}, ${anyTwoLexemes})`), desc(questions.score))
+    .orderBy(desc(sql`ts_rank(${questions.searchVector}, ${anyLexeme})`), desc(questions.score))
     .limit(MAX_SIMILAR_QUESTION_COUNT)
     .execute({ viewerId, now: clock.getNow() });
 }

@@ -1,8 +1,8 @@
 import { and, desc, eq, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import { buildMemberVisibilityCondition } from '../../authorization/members.js';
+import { buildMemberVisibilityCondition, selectHiddenMemberIds } from '../../authorization/members.js';
 import type { Context } from '../../context.js';
-import { buildSubquery, definePreparedQuery, nowPlaceholder, viewerIdPlaceholder } from '../../db/queries.js';
+import { definePreparedQuery, nowPlaceholder, viewerIdPlaceholder } from '../../db/queries.js';
 import { reputationTotals } from '../../db/schema/reputation.js';
 import { selectMemberSummary } from '../members/summary.js';
 import { getCurrentMonth } from './points.js';
@@ -14,25 +14,30 @@ const isRanked = and(
   eq(reputationTotals.period, sql.placeholder('period')),
   eq(reputationTotals.area, sql.placeholder('area')),
   sql`${reputationTotals.points} > 0`,
-  buildMemberVisibilityCondition(viewerIdPlaceholder, reputationTotals.userId),
 );
 
 const viewerTotal = alias(reputationTotals, 'viewer_total');
+
+const higherTotalCount = sql`
+  select count(*)::int from ${reputationTotals} where ${isRanked} and ${reputationTotals.points} > ${viewerTotal.points}
+`;
+
+/** Subtracting the hidden members costs less than checking the visibility of each higher total. */
+const viewerRank = sql`1 + (${higherTotalCount})
+  - (${higherTotalCount} and ${reputationTotals.userId} = any(array${selectHiddenMemberIds(viewerIdPlaceholder)}))`;
 
 const getQueries = definePreparedQuery((db) => ({
   listEntries: db
     .select({ points: reputationTotals.points, member: selectMemberSummary(reputationTotals.userId, nowPlaceholder) })
     .from(reputationTotals)
-    .where(isRanked)
+    .where(and(isRanked, buildMemberVisibilityCondition(viewerIdPlaceholder, reputationTotals.userId)))
     .orderBy(desc(reputationTotals.points), desc(reputationTotals.userId))
     .limit(ENTRY_COUNT)
     .prepare('list_leaderboard_entries'),
   getViewerRank: db
     .select({
       points: viewerTotal.points,
-      rank: sql<number | null>`case when ${viewerTotal.points} > 0 then ${buildSubquery(sql`
-        select count(*)::int + 1 from ${reputationTotals} where ${isRanked} and ${reputationTotals.points} > ${viewerTotal.points}
-      `)} end`,
+      rank: sql<number | null>`case when ${viewerTotal.points} > 0 then ${viewerRank} end`,
     })
     .from(viewerTotal)
     .where(

@@ -34,9 +34,9 @@ it.each([
   [0, ['No authority.', 'None here.']],
   [1, ['See (2021) 98 SCC 1.', 'See (2021) 98 SCC 2.']],
 ])('runs %i queries for %j', async (expectedQueryCount, texts) => {
-  const selectSpy = vi.spyOn(testApp.db, 'select').mockClear();
+  const querySpy = vi.spyOn(testApp.db.$client, 'query').mockClear();
 
   await findLinks(...texts);
 
-  expect(selectSpy).toHaveBeenCalledTimes(expectedQueryCount);
+  expect(querySpy).toHaveBeenCalledTimes(expectedQueryCount);
 });

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, it } from 'vitest';
 import { questions } from '../../../src/db/schema/questions.js';
-import { createMember } from '../../support/members.js';
+import { createMember, insertBlock, suspendMember } from '../../support/members.js';
 import { castVote, createAnswer, createQuestion, getLeaderboard, QUESTION_BODY } from '../../support/questions.js';
 import { setUpTestApp, testApp } from '../../support/test-app.js';
 
@@ -31,6 +31,15 @@ it('ranks a viewer who is below the listed entries', async () => {
   const { author } = await createUpvotedQuestion(1);
 
   expect((await getLeaderboard(author)).viewer).toEqual({ rank: 27, points: 5 });
+});
+
+it("leaves a member who is both blocked and suspended out of the viewer's rank once", async () => {
+  const questionRows = await Promise.all([1, 2, 3].map((upvoteCount) => createUpvotedQuestion(upvoteCount)));
+  const [viewer, hiddenMember] = questionRows.map(({ author }) => author);
+  await insertBlock(viewer, hiddenMember);
+  await suspendMember(hiddenMember);
+
+  expect((await getLeaderboard(viewer)).viewer.rank).toBe(2);
 });
 
 it('starts the month at midnight in the leaderboard time zone', async () => {
