@@ -10,6 +10,7 @@ import type { Application, ApplicationStatus } from '../../services/api';
 import { formatPastDay } from '../../utils/jobDates';
 
 const STEPS = ['Sent', 'Viewed', 'Decision'];
+const HIDDEN_JOB_MESSAGE = 'Nobody can review it now. Withdraw it to take back your CV and cover note.';
 
 interface StatusDetails {
   icon: IconName;
@@ -61,6 +62,7 @@ const STATUS_DETAILS: Record<ApplicationStatus, StatusDetails> = {
 export const ApplicationProgress: FC<{ application: Application }> = ({ application }) => {
   const colors = useThemeColors();
   const { icon, tone, title, message, completedStepCount } = STATUS_DETAILS[application.status];
+  const isUnreviewable = application.job === null && application.status !== 'withdrawn';
   return (
     <Card>
       <Row gap="md">
@@ -74,7 +76,7 @@ export const ApplicationProgress: FC<{ application: Application }> = ({ applicat
           </AppText>
         </Column>
       </Row>
-      <AppText color="textSecondary">{message}</AppText>
+      <AppText color="textSecondary">{isUnreviewable ? HIDDEN_JOB_MESSAGE : message}</AppText>
       {completedStepCount > 0 && (
         <Row gap="sm" align="flex-start" aria-hidden>
           {STEPS.map((step, index) => {
