@@ -763,7 +763,6 @@ CREATE INDEX "jobs_owner_id_created_at_id_index" ON "jobs" USING btree ("owner_i
 CREATE INDEX "jobs_status_created_at_id_index" ON "jobs" USING btree ("status","created_at","id");--> statement-breakpoint
 CREATE INDEX "jobs_status_level_created_at_id_index" ON "jobs" USING btree ("status","level","created_at","id");--> statement-breakpoint
 CREATE INDEX "jobs_search_vector_index" ON "jobs" USING gin ("search_vector");--> statement-breakpoint
-CREATE INDEX "jobs_practice_areas_index" ON "jobs" USING gin ("practice_areas");--> statement-breakpoint
 CREATE INDEX "jobs_location_trigram_index" ON "jobs" USING gin (location gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "judgment_citation_keys_judgment_id_index" ON "judgment_citation_keys" USING btree ("judgment_id");--> statement-breakpoint
 CREATE INDEX "search_documents_party_words_index" ON "search_documents" USING gin ("party_words") WITH (fastupdate=false);--> statement-breakpoint
@@ -773,6 +772,7 @@ CREATE INDEX "judgments_decided_on_id_index" ON "judgments" USING btree ("decide
 CREATE INDEX "judgments_court_decided_on_id_index" ON "judgments" USING btree ("court","decided_on","id");--> statement-breakpoint
 CREATE INDEX "judgments_landmark_index" ON "judgments" USING btree ("decided_on","id") WHERE "judgments"."is_landmark";--> statement-breakpoint
 CREATE INDEX "judgments_free_index" ON "judgments" USING btree ("decided_on","id") WHERE "judgments"."is_free";--> statement-breakpoint
+CREATE INDEX "judgments_withdrawn_index" ON "judgments" USING btree ("id") WHERE "judgments"."withdrawn_at" is not null;--> statement-breakpoint
 CREATE INDEX "paragraphs_judgment_id_position_index" ON "paragraphs" USING btree ("judgment_id","position");--> statement-breakpoint
 CREATE INDEX "mentions_citation_key_created_at_source_id_index" ON "mentions" USING btree ("citation_key","created_at","source_id") WHERE "mentions"."citation_key" is not null;--> statement-breakpoint
 CREATE INDEX "mentions_quoted_judgment_id_created_at_source_id_index" ON "mentions" USING btree ("quoted_judgment_id","created_at","source_id") WHERE "mentions"."quoted_judgment_id" is not null;--> statement-breakpoint
@@ -855,6 +855,7 @@ CREATE INDEX "storage_entries_recent_index" ON "storage_entries" USING btree ("o
 CREATE INDEX "storage_entries_favourites_index" ON "storage_entries" USING btree ("owner_id","sort_key","id") WHERE is_favourite;--> statement-breakpoint
 CREATE INDEX "users_inactive_index" ON "users" USING btree ("id") WHERE not is_active;--> statement-breakpoint
 CREATE INDEX "users_created_at_index" ON "users" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "users_suspended_index" ON "users" USING btree ("suspended_at","id") WHERE not is_active;--> statement-breakpoint
 CREATE UNIQUE INDEX "verification_requests_approved_credential_unique" ON "verification_requests" USING btree ("credential_key") WHERE status = 'approved';--> statement-breakpoint
 CREATE UNIQUE INDEX "verification_requests_latest_unique" ON "verification_requests" USING btree ("user_id") WHERE is_latest;--> statement-breakpoint
 CREATE INDEX "verification_requests_status_created_at_id_index" ON "verification_requests" USING btree ("status","created_at","id");--> statement-breakpoint

@@ -62,6 +62,14 @@ it('notifies the open socket of a member who shares a thread', async () => {
   expect(await event).toEqual({ memberId: sender.id });
 });
 
+it('frees the address at once', async () => {
+  const member = await signUp();
+
+  await deleteAccount(member);
+
+  expect((await signUp(member.email)).userId).toEqual(expect.any(String));
+});
+
 it('lets the address register again after the purge', async () => {
   const member = await signUp();
   await deleteAccount(member);

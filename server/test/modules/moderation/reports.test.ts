@@ -9,6 +9,7 @@ import { publishComment, publishPost } from '../../support/posts.js';
 import { createAnswer, createQuestion } from '../../support/questions.js';
 import { setUpTestApp, testApp } from '../../support/test-app.js';
 import { createUpload, downloadUpload } from '../../support/uploads.js';
+import { runWorkers } from '../../support/workers.js';
 
 setUpTestApp();
 
@@ -127,6 +128,24 @@ it("lets staff read a message's file only while its report is open", async () =>
 
   expect([statusBeforeReport, statusWhileOpen, await getDownloadStatus()]).toEqual([404, 200, 404]);
 });
+
+it.each([
+  ['keeps', true, 1],
+  ['deletes', false, 0],
+])(
+  "%s the report about a purged admin's firm when hasOtherAdmin is %s",
+  async (_verb, hasOtherAdmin, expectedCount) => {
+    const { target: firm } = await createReport('firm');
+    if (hasOtherAdmin) {
+      await createFirmAdmin(firm);
+    }
+
+    await firm.admin.post('/account/deletion', { confirmation: 'DELETE' });
+    await runWorkers();
+
+    expect(await testApp.db.$count(reports)).toBe(expectedCount);
+  },
+);
 
 it('hides a report about a staff member from that member', async () => {
   await sendReport('member', staff);
