@@ -75,6 +75,13 @@ export function useDiscussionQuery(judgmentId: string): PaginatedQuery<Discussio
   });
 }
 
+/** A judgment's detail holds the count of its Discussion list. */
+export function invalidateDiscussions(): void {
+  for (const view of ['detail', 'discussion']) {
+    void queryClient.invalidateQueries({ queryKey: [...judgmentsQueryKey, view] });
+  }
+}
+
 /** Refetches everything that shows a lock when the server reports another plan. */
 export function useLibraryLockSync(): void {
   const { isPro } = useAccount();

@@ -5,6 +5,7 @@ import { discardPostDraft, getPostDraft, savePostDraft, type DraftFile } from '.
 import { removePublication, savePublication, type Publication } from '../stores/publicationStore';
 import { showToast } from '../stores/toastStore';
 import { getErrorCode, RequestError } from '../utils/errors';
+import { invalidateDiscussions } from './judgments';
 import { invalidatePlan } from './plan';
 import { postsQueryKey } from './posts';
 import { queryClient } from './queryClient';
@@ -75,6 +76,7 @@ export function usePublishDraftMutation(): Mutation<PostKind> {
       discardPostDraft(kind);
       showToast({ message: SUCCESS_MESSAGES[kind] });
       void queryClient.invalidateQueries({ queryKey: postsQueryKey });
+      invalidateDiscussions();
       void invalidatePlan();
     },
     onError(error, kind) {

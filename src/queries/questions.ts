@@ -9,7 +9,7 @@ import {
   type UpdateQuestionBody,
 } from '../services/api';
 import { deleteDraft, QUESTION_DRAFT_KEY } from '../stores/questionDraftStore';
-import { judgmentsQueryKey } from './judgments';
+import { invalidateDiscussions } from './judgments';
 import { profilesQueryKey } from './members';
 import { usePaginatedQuery, type PaginatedQuery } from './pagination';
 import { queryClient } from './queryClient';
@@ -19,13 +19,8 @@ export const getQuestionKey = (questionId: string): string[] => ['questions', 'd
 
 /** Lists, reputation, profiles and a judgment's Discussion all derive from questions and answers. */
 export function invalidateQuestionViews(): void {
-  for (const queryKey of [
-    ['questions', 'list'],
-    ['answers'],
-    ['reputation'],
-    profilesQueryKey,
-    [...judgmentsQueryKey, 'discussion'],
-  ]) {
+  invalidateDiscussions();
+  for (const queryKey of [['questions', 'list'], ['answers'], ['reputation'], profilesQueryKey]) {
     void queryClient.invalidateQueries({ queryKey });
   }
 }

@@ -50,7 +50,12 @@ async function insertApplication(
     .select()
     .from(applications)
     .where(and(eq(applications.jobId, jobId), eq(applications.applicantId, applicantId)));
-  if (existingApplication?.clientId === values.clientId) {
+  // A retry with another note or CV is refused, so the applicant does not assume that the change was sent.
+  if (
+    existingApplication?.clientId === values.clientId &&
+    existingApplication.note === values.note &&
+    existingApplication.cvUploadId === values.cvUploadId
+  ) {
     return existingApplication;
   }
   if (existingApplication) {

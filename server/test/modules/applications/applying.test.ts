@@ -52,12 +52,21 @@ describe('applying', () => {
 
   it('spends one application for a repeated clientId', async () => {
     const clientId = randomUUID();
+    const { cv } = (await sendApplication(applicant, job, { clientId })).json();
+
+    const response = await sendApplication(applicant, job, { clientId, cvUploadId: cv.uploadId });
+
+    expect(response.statusCode).toBe(200);
+    expect(await getUsedApplicationCount(applicant)).toBe(1);
+  });
+
+  it('refuses a repeated clientId with another CV', async () => {
+    const clientId = randomUUID();
     await sendApplication(applicant, job, { clientId });
 
     const response = await sendApplication(applicant, job, { clientId });
 
-    expect(response.statusCode).toBe(200);
-    expect(await getUsedApplicationCount(applicant)).toBe(1);
+    expect(response.json().code).toBe('already_applied');
   });
 
   it('accepts five of eight concurrent applications on the free plan', async () => {
