@@ -1,7 +1,7 @@
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { configure, render } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { BottomSheet } from '../../src/components/BottomSheet';
 import { ThemeProvider } from '../../src/components/ThemeProvider';
 import { ToastHost } from '../../src/components/Toast';
@@ -40,5 +40,12 @@ export async function renderScreen(component, { params = undefined, account = bu
       </ThemeProvider>
     </QueryClientProvider>,
   );
+  // Flushes the store updates of requests that resolve at once.
+  await act(() => Promise.resolve());
   return { onNavigate, navigation };
+}
+
+export async function pressButton(name: string) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
 }

@@ -6,7 +6,7 @@ import { api } from '../../../src/services/api';
 import { editPostDraft, getPostDraft } from '../../../src/stores/postDraftStore';
 import { RequestError } from '../../../src/utils/errors';
 import { buildPost } from '../../support/posts';
-import { renderScreen } from '../../support/render';
+import { pressButton, renderScreen } from '../../support/render';
 import { signIn } from '../../support/session';
 
 jest.mock('../../../src/queries/uploads', () => ({ uploadFile: jest.fn(async () => ({ uploadId: 'upload-1' })) }));
@@ -14,8 +14,6 @@ jest.mock('../../../src/queries/firms', () => ({ useAdministeredFirmsQuery: () =
 jest.mock('../../../src/queries/plan', () => ({ usePlanQuery: () => ({}), invalidatePlan: jest.fn() }));
 
 const PHOTO = { uri: 'file:///photo.jpg', name: 'photo.jpg', mimeType: 'image/jpeg', sizeBytes: 1000 };
-
-const pressButton = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
 
 async function openComposerWithDraft(params = undefined) {
   await signIn();

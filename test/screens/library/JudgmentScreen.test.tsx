@@ -1,11 +1,11 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
 import { JudgmentScreen } from '../../../src/screens/library/JudgmentScreen';
 import { api } from '../../../src/services/api';
 import { readDownload, writeDownload } from '../../../src/stores/downloadsStore';
 import { RequestError } from '../../../src/utils/errors';
 import { buildJudgment, buildParagraph } from '../../support/judgments';
-import { renderScreen } from '../../support/render';
+import { pressButton, renderScreen } from '../../support/render';
 import { signIn } from '../../support/session';
 
 jest.mock('expo-linking', () => ({ createURL: (path) => `pilcrow://${path}` }));
@@ -17,11 +17,6 @@ const paragraph = buildParagraph();
 
 const renderJudgment = (params = {}) =>
   renderScreen(JudgmentScreen, { params: { judgmentId: judgment.id, ...params } });
-
-async function pressButton(name: string) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
 
 beforeEach(async () => {
   jest.spyOn(api, 'getJudgment').mockResolvedValue(judgment);
