@@ -18,11 +18,8 @@ beforeEach(() => {
   focusManager.setFocused(true);
 });
 
-afterEach(() => jest.useRealTimers());
-
 describe('a reel', () => {
   beforeEach(async () => {
-    jest.useFakeTimers();
     const reel = buildPost({ kind: 'reel', media: [VIDEO_ATTACHMENT] });
     jest.spyOn(api, 'getPost').mockResolvedValue(reel);
     jest.spyOn(api, 'listReels').mockResolvedValue({ items: [reel], nextCursor: null });
@@ -69,6 +66,8 @@ describe('a story', () => {
     await renderScreen(StoriesScreen, { params: { authorId: author.id } });
     await screen.findByText('First');
   }
+
+  afterEach(() => jest.useRealTimers());
 
   it('pauses while held', async () => {
     await openStories();
