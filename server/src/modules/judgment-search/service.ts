@@ -4,7 +4,6 @@ import type { Database } from '../../db/client.js';
 import { runWithCustomPlans } from '../../db/transactions.js';
 import { decodeCursor, encodeCursor } from '../../utils/pagination.js';
 import { browseJudgments } from './browsing.js';
-import { hasFilters } from './filters.js';
 import { findMatches, type Search } from './matching.js';
 import { findNamedDocuments } from './named-judgments.js';
 import { parseQuery } from './query-parser.js';
@@ -45,9 +44,7 @@ export async function searchJudgments(
   request: JudgmentSearchQuery,
 ): Promise<JudgmentSearchPage> {
   if (request.query === '') {
-    return hasFilters(request)
-      ? runWithCustomPlans(context.db, (db) => browseJudgments({ ...context, db }, viewerId, request))
-      : browseJudgments(context, viewerId, request);
+    return browseJudgments(context, viewerId, request);
   }
   const { db } = context;
   const start = request.cursor ? decodeCursor(request.cursor, rankKeySchema) : 0;

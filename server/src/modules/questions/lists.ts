@@ -3,7 +3,7 @@ import { buildProfileAccessCondition } from '../../authorization/profiles.js';
 import { buildAnswerVisibilityCondition, buildQuestionVisibilityCondition } from '../../authorization/questions.js';
 import type { Context } from '../../context.js';
 import type { Executor } from '../../db/client.js';
-import { definePreparedQuery, nowPlaceholder, viewerIdPlaceholder, type PreparedQuery } from '../../db/queries.js';
+import { definePreparedQuery, viewerIdPlaceholder, type PreparedQuery } from '../../db/queries.js';
 import { answers, questions } from '../../db/schema/questions.js';
 import { runWithCustomPlans } from '../../db/transactions.js';
 import {
