@@ -6,6 +6,7 @@ import { getSessionRoom, getUserRoom, type MemberSocket, type SocketServer } fro
 import type { Context } from '../context.js';
 import { assertDatabaseReachable, type Database } from '../db/client.js';
 import { authenticateAccessToken, hashToken } from '../modules/auth/sessions.js';
+import { ApiError } from '../utils/errors.js';
 import { convertSocketError, registerSocketEvents } from './socket-events.js';
 import { createSocketRateLimiter, type SocketRateLimiter } from './socket-rate-limit.js';
 import { createAdapterPool } from './socket-subscription.js';
@@ -47,6 +48,11 @@ async function authenticateSocket(
   socket: MemberSocket,
   countEvent: SocketRateLimiter,
 ): Promise<void> {
+  // A WebSocket upgrade bypasses Fastify's hooks.
+  const { secure, headers } = socket.handshake;
+  if (context.settings.requiresHttps && !secure && !/^(https|wss)\b/.test(String(headers['x-forwarded-proto']))) {
+    throw new ApiError(403, 'https_required', 'Sockets must use TLS');
+  }
   const { accessToken } = handshakeSchema.parse(socket.handshake.auth);
   countEvent(hashToken(accessToken));
   const { userId, sessionId, accessExpiresAt } = await authenticateAccessToken(context, accessToken);

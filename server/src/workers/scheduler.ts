@@ -1,4 +1,4 @@
-import { setTimeout as waitForTimeout } from 'node:timers/promises';
+import { setTimeout as waitForDelay } from 'node:timers/promises';
 import { millisecondsInHour } from 'date-fns/constants';
 import type { FastifyInstance } from 'fastify';
 import pg from 'pg';
@@ -22,7 +22,7 @@ async function executeWhenAvailable(pool: pg.Pool, text: string, values: unknown
       if (!isDatabaseUnavailable(error)) {
         throw error;
       }
-      await waitForTimeout(RETRY_DELAY_MS);
+      await waitForDelay(RETRY_DELAY_MS);
     }
   }
 }

@@ -81,15 +81,16 @@ it('completes scheduled work that an outage interrupted', async () => {
 
 it("makes sockets reconnect after a dropped connection, then delivers another process's events", async () => {
   const { sender, recipient } = await createConnectedMembers();
-  const { origin } = productionServer;
-  const socket = await connectSocket(recipient.accessToken, origin);
+  const connectRecipient = () =>
+    connectSocket(recipient.accessToken, productionServer.origin, { extraHeaders: { 'x-forwarded-proto': 'https' } });
+  const socket = await connectRecipient();
   // Outlasts the queries of the handshake.
   await socket.emitWithAck('typing', { memberId: sender.id });
   const disconnection = waitForEvent(socket, 'disconnect');
 
   await dropConnections();
   expect(await disconnection).toBe('transport close');
-  const event = waitForEvent(await connectSocket(recipient.accessToken, origin), 'message:new');
+  const event = waitForEvent(await connectRecipient(), 'message:new');
   const message = await createMessage(sender, recipient);
 
   expect(await event).toEqual(message);

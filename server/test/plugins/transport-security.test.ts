@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 import { developmentSettings } from '../../dev/settings.js';
+import { connectSocket } from '../support/sockets.js';
 import { setUpTestApp, testApp } from '../support/test-app.js';
 
 setUpTestApp({ settings: { ...developmentSettings, requiresHttps: true }, trustedProxies: '127.0.0.1' });
@@ -20,4 +21,8 @@ it.each([
 
 it('answers /health without TLS', async () => {
   expect((await testApp.app.inject('/health')).statusCode).toBe(200);
+});
+
+it('refuses a socket without TLS', async () => {
+  await expect(connectSocket('token')).rejects.toThrow('https_required');
 });

@@ -8,7 +8,7 @@ import { testApp } from './test-app.js';
 export function connectSocket(
   accessToken: string,
   origin = testApp.app.listeningOrigin,
-  options: { ca?: string } = {},
+  options: { ca?: string; extraHeaders?: Record<string, string> } = {},
 ) {
   const socket = io(origin, {
     auth: { accessToken },
