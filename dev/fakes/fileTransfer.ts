@@ -34,7 +34,7 @@ export function createFakeFileTransferServices(): FileTransferServices {
         Object.assign(document.createElement('a'), { href: uri, download: name }).click();
       },
 
-      deleteFetchedFiles: () => fetchedUris.splice(0).forEach((uri) => URL.revokeObjectURL(uri)),
+      deleteCachedFiles: () => fetchedUris.splice(0).forEach((uri) => URL.revokeObjectURL(uri)),
     },
   };
 }

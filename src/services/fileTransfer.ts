@@ -18,9 +18,12 @@ export interface FileTransferServices {
     /** Returns the URI of a temporary copy. */
     fetchFile(url: string, file: RemoteFile, options: TransferOptions): Promise<string>;
     openShareSheet(uri: string, file: RemoteFile): Promise<void>;
-    deleteFetchedFiles(): void;
+    deleteCachedFiles(): void;
   };
 }
+
+/** The cache subdirectories in which Expo's modules leave copies of picked and recorded files. */
+const PICKER_DIRECTORY_NAMES = ['Camera', 'DocumentPicker', 'ImageManipulator', 'ImagePicker'];
 
 const getFetchedFilesDirectory = (): Directory => new Directory(Paths.cache, 'fetched-files');
 
@@ -60,9 +63,9 @@ export function createFileTransferServices(): FileTransferServices {
           mimeType: ['application/octet-stream', 'application/x-cfb'].includes(mimeType) ? undefined : mimeType,
         }),
 
-      deleteFetchedFiles() {
-        const directory = getFetchedFilesDirectory();
-        if (directory.exists) {
+      deleteCachedFiles() {
+        const pickerDirectories = PICKER_DIRECTORY_NAMES.map((name) => new Directory(Paths.cache, name));
+        for (const directory of [getFetchedFilesDirectory(), ...pickerDirectories].filter(({ exists }) => exists)) {
           directory.delete();
         }
       },

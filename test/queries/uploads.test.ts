@@ -103,7 +103,7 @@ describe('downloads', () => {
   it('deletes the fetched files on request', async () => {
     const file = await downloadFile('Order.pdf');
 
-    getAppServices().fileTransfer.deleteFetchedFiles();
+    getAppServices().fileTransfer.deleteCachedFiles();
 
     expect(file.exists).toBe(false);
   });

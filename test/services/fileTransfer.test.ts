@@ -1,4 +1,4 @@
-import { File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { createFileTransferServices } from '../../src/services/fileTransfer';
 
@@ -23,11 +23,21 @@ it.each([
   expect((await fetchFile(name)).split('/').at(-1)).toBe(expectedSegment);
 });
 
+it("deletes the document picker's copies", () => {
+  const directory = new Directory(Paths.cache, 'DocumentPicker');
+  directory.create({ intermediates: true });
+  expect(directory.exists).toBe(true);
+
+  fileTransfer.deleteCachedFiles();
+
+  expect(directory.exists).toBe(false);
+});
+
 it('deletes fetched files', async () => {
   const file = new File(await fetchFile('Order.pdf'));
   expect(file.exists).toBe(true);
 
-  fileTransfer.deleteFetchedFiles();
+  fileTransfer.deleteCachedFiles();
 
   expect(file.exists).toBe(false);
 });

@@ -6,7 +6,7 @@ import { openSheet } from '../../stores/sheetStore';
 import type { RemoteFile } from '../../types/files';
 import { TransferSheet } from './TransferSheet';
 
-registerAccountData({ eraseData: () => getAppServices().fileTransfer.deleteFetchedFiles() });
+registerAccountData({ eraseData: () => getAppServices().fileTransfer.deleteCachedFiles() });
 
 /** Downloads `file`, then opens the phone's share sheet. */
 export function shareFile(file: RemoteFile & { sizeBytes: number }): void {
