@@ -99,7 +99,7 @@ test('connections and search', async ({ page, openSeededApp, checkScreen }) => {
 
   await getButton(page, 'Clear search').click();
   await getTab(page, 'Firms').click();
-  await expect(getText(page, /\d followers?/).first()).toBeVisible();
+  await expect(getText(page, /\d\sfollowers?/).first()).toBeVisible();
   await checkScreen('people-search-firms');
 });
 
