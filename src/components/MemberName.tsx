@@ -23,7 +23,7 @@ export const MemberName: FC<MemberNameProps> = ({
 }) => {
   const styles = useStyles(createStyles);
   return (
-    <Row gap="xs" style={styles.shrinking}>
+    <Row gap="xs" isWrapping={isOnGradient} justify={isOnGradient ? 'center' : undefined} style={styles.shrinking}>
       <AppText
         variant={variant}
         color={isOnGradient ? 'onGradient' : 'text'}

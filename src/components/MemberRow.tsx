@@ -42,7 +42,7 @@ export const MemberRow: FC<MemberRowProps> = ({
       >
         <Avatar name={member.name} uploadId={member.photoUploadId} size={avatarSize} />
         <Column isFlexible>
-          <MemberName member={member} />
+          <MemberName member={member} numberOfLines={2} />
           <AppText variant="caption" color="textSecondary" numberOfLines={2}>
             {details}
           </AppText>

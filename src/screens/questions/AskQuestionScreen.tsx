@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, type FC } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
-import { Button } from '../../components/Button';
+import { FormSubmitButton } from '../../components/FormSubmitButton';
 import { FormScreen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useCreateQuestionMutation } from '../../queries/questions';
@@ -37,7 +37,14 @@ export const AskQuestionScreen: FC<ScreenProps<'AskQuestion'>> = ({ navigation, 
   return (
     <FormScreen
       header={<ScreenHeader title="Ask a question" />}
-      footer={<Button label="Post question" onPress={submitForm} isLoading={createMutation.isPending} />}
+      footer={
+        <FormSubmitButton
+          control={form.control}
+          label="Post question"
+          onPress={submitForm}
+          isLoading={createMutation.isPending}
+        />
+      }
     >
       <FormProvider {...form}>
         <QuestionFields suggestions={<SimilarQuestions />} />

@@ -1,18 +1,21 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { FormProvider, type FieldValues, type UseFormReturn } from 'react-hook-form';
-import { Button } from '../../components/Button';
+import { FormSubmitButton } from '../../components/FormSubmitButton';
 import { FormScreen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
 import { useDiscardConfirmation } from '../../components/useDiscardConfirmation';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { Mutation } from '../../queries/types';
 
 interface EditFormProps<Values extends FieldValues> {
+  title: string;
   form: UseFormReturn<Values>;
   mutation: Pick<Mutation, 'isPending'> & { mutate(values: NoInfer<Values>, options: { onSuccess(): void }): void };
 }
 
 /** Saves `form` through `mutation` and goes back. It asks before discarding changes. */
 export function EditForm<Values extends FieldValues>({
+  title,
   form,
   mutation,
   children,
@@ -28,8 +31,15 @@ export function EditForm<Values extends FieldValues>({
   const submitForm = form.handleSubmit((values) => mutation.mutate(values, { onSuccess: closeForm }));
   return (
     <FormScreen
-      header={null}
-      footer={<Button label="Save changes" onPress={submitForm} isLoading={mutation.isPending} />}
+      header={<ScreenHeader title={title} />}
+      footer={
+        <FormSubmitButton
+          control={form.control}
+          label="Save changes"
+          onPress={submitForm}
+          isLoading={mutation.isPending}
+        />
+      }
     >
       <FormProvider {...form}>{children}</FormProvider>
     </FormScreen>
