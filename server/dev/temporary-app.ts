@@ -25,7 +25,7 @@ export interface TemporaryApp {
   destroyApp(): Promise<void>;
 }
 
-export const generateDatabaseName = (): string => `pilcrow_test_${randomUUID().replaceAll('-', '')}`;
+const generateDatabaseName = (): string => `pilcrow_test_${randomUUID().replaceAll('-', '')}`;
 
 /** Builds the app with fakes, on a new database: a copy of `templateName`, or else a freshly migrated one. */
 export async function createTemporaryApp(

@@ -15,7 +15,7 @@ export function resolveSchema(schema) {
   return schema.anyOf ? resolveSchema(schema.anyOf[0]) : schema;
 }
 
-export function listBodyFields(bodySchema): Field[] {
+function listBodyFields(bodySchema): Field[] {
   const { properties, required = [] } = resolveSchema(bodySchema);
   return Object.entries(properties).map(([name, schema]) => ({
     name,

@@ -44,7 +44,7 @@ export interface SummaryModel {
 
 export const computeSum = (values: number[]): number => values.reduce((sum, value) => sum + value, 0);
 export const computeMean = (values: number[]): number => computeSum(values) / Math.max(values.length, 1);
-export const computeSigmoid = (logit: number): number => 1 / (1 + Math.exp(-logit));
+const computeSigmoid = (logit: number): number => 1 / (1 + Math.exp(-logit));
 
 export const getFeatureValue = (features: number[]): number => 1 / Math.sqrt(features.length + 1);
 
