@@ -39,15 +39,13 @@ async function insertCareer({ db, clock }: Context, userId: string, member: Seed
   const { yearCount, positions } = CAREERS_BY_ROLE[member.role];
   const currentYear = clock.getNow().getFullYear();
   const getStartDate = (index: number): string => `${currentYear - (yearCount / positions.length) * (index + 1)}-01-01`;
-  await db
-    .insert(qualifications)
-    .values({
-      userId,
-      id: randomUUID(),
-      title: 'B.A., LL.B. (Hons.)',
-      institution: LAW_SCHOOL,
-      year: currentYear - yearCount,
-    });
+  await db.insert(qualifications).values({
+    userId,
+    id: randomUUID(),
+    title: 'B.A., LL.B. (Hons.)',
+    institution: LAW_SCHOOL,
+    year: currentYear - yearCount,
+  });
   await db.insert(experiences).values(
     positions.map(([position, organization], index) => ({
       userId,

@@ -7,14 +7,12 @@ import { renderScreen } from '../../support/render';
 
 async function renderProfile(connectionStatus: ConnectionStatus, requestCooldownExpiresAt = null) {
   const member = buildMember();
-  jest
-    .spyOn(api, 'getProfile')
-    .mockResolvedValue({
-      ...member,
-      relationship: { connectionStatus, isFollowing: false },
-      details: null,
-      requestCooldownExpiresAt,
-    });
+  jest.spyOn(api, 'getProfile').mockResolvedValue({
+    ...member,
+    relationship: { connectionStatus, isFollowing: false },
+    details: null,
+    requestCooldownExpiresAt,
+  });
   const result = await renderScreen(ProfileScreen, { params: { memberId: member.id } });
   await screen.findByText(member.name);
   return result;
