@@ -4,6 +4,7 @@ import { AppText } from '../../../components/AppText';
 import { Card, Divider, Section } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Column, Row } from '../../../components/Layout';
+import { Notice } from '../../../components/Notice';
 import { Skeleton, SkeletonBlock } from '../../../components/Skeleton';
 import { Tag } from '../../../components/Tag';
 import { Touchable } from '../../../components/Touchable';
@@ -40,21 +41,28 @@ const KeyParagraphs: FC<ParagraphLinkProps & { indexes: number[] }> = ({ indexes
   </Section>
 );
 
-const SummaryContent: FC<ParagraphLinkProps & { summary: JudgmentSummary }> = ({ summary, ...linkProps }) => (
-  <>
-    <SummarySentences title="Ratio" sentences={summary.ratio} {...linkProps} />
-    <SummarySentences title="Key holdings" sentences={summary.holdings} sizeOffset={-2} {...linkProps} />
-    {summary.paragraphRefs.length > 0 && <KeyParagraphs indexes={summary.paragraphRefs} {...linkProps} />}
-    <Divider />
-    <Row gap="sm" align="flex-start">
-      <Icon name="information-circle-outline" size={16} color="textSecondary" />
-      <AppText variant="caption" color="textSecondary" style={styles.flexible}>
-        Sentences chosen automatically from the judgment. The summary may contain errors: read the paragraph before you
-        cite it.
-      </AppText>
-    </Row>
-  </>
-);
+const SummaryContent: FC<ParagraphLinkProps & { summary: JudgmentSummary }> = ({ summary, ...linkProps }) => {
+  const hasSeveralOpinions = linkProps.paragraphs.some(({ opinionIndex }) => opinionIndex > 0);
+  const sentenceProps = { ...linkProps, hasSeveralOpinions };
+  return (
+    <>
+      {hasSeveralOpinions && (
+        <Notice message="This judgment has several opinions. Check whether the judge quoted is in the majority." />
+      )}
+      <SummarySentences title="Ratio" sentences={summary.ratio} {...sentenceProps} />
+      <SummarySentences title="Key holdings" sentences={summary.holdings} sizeOffset={-2} {...sentenceProps} />
+      {summary.paragraphRefs.length > 0 && <KeyParagraphs indexes={summary.paragraphRefs} {...linkProps} />}
+      <Divider />
+      <Row gap="sm" align="flex-start">
+        <Icon name="information-circle-outline" size={16} color="textSecondary" />
+        <AppText variant="caption" color="textSecondary" style={styles.flexible}>
+          Sentences chosen automatically from the judgment. The summary may contain errors: read the paragraph before
+          you cite it.
+        </AppText>
+      </Row>
+    </>
+  );
+};
 
 const SummaryStatus: FC<{ title: string; message: string }> = ({ title, message }) => (
   <Column>

@@ -13,6 +13,8 @@ interface SummarySentencesProps {
   sentences: SummarySentence[];
   paragraphs: Paragraph[];
   sizeOffset?: number;
+  /** Names each sentence's opinion. */
+  hasSeveralOpinions: boolean;
   onOpenParagraph(index: number): void;
 }
 
@@ -22,6 +24,7 @@ export const SummarySentences: FC<SummarySentencesProps> = ({
   sentences,
   paragraphs,
   sizeOffset,
+  hasSeveralOpinions,
   onOpenParagraph,
 }) => {
   const textStyle = useReaderTextStyle(sizeOffset);
@@ -32,11 +35,13 @@ export const SummarySentences: FC<SummarySentencesProps> = ({
     <Section title={title}>
       {sentences.map(({ text, paragraphIndex }) => {
         const paragraph = paragraphs[paragraphIndex];
+        const opinionTitle = (hasSeveralOpinions && paragraph?.opinionTitle) || undefined;
         return (
           paragraph && (
             <Touchable
               key={`${paragraphIndex}:${text}`}
               label={`${text} ${formatParagraphName(paragraph)}`}
+              accessibilityHint={opinionTitle}
               hitSlop={{ top: 4, bottom: 4 }}
               onPress={() => onOpenParagraph(paragraphIndex)}
             >
@@ -48,6 +53,11 @@ export const SummarySentences: FC<SummarySentencesProps> = ({
                   </View>
                 </View>
               </AppText>
+              {opinionTitle !== undefined && (
+                <AppText variant="caption" color="textSecondary">
+                  {opinionTitle}
+                </AppText>
+              )}
             </Touchable>
           )
         );
