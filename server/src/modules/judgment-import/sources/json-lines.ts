@@ -1,6 +1,7 @@
 import { createReadStream } from 'node:fs';
 import { createInterface } from 'node:readline';
-import { Readable } from 'node:stream';
+import { pipeline } from 'node:stream';
+import { createGunzip } from 'node:zlib';
 
 export interface NumberedLine {
   lineNumber: number;
@@ -10,9 +11,8 @@ export interface NumberedLine {
 /** Streams the lines of a plain or gzipped file as bytes, so that an encoding error affects one line only. */
 export async function* readLines(path: string): AsyncGenerator<NumberedLine> {
   const file = createReadStream(path);
-  const input = path.toLowerCase().endsWith('.gz')
-    ? Readable.fromWeb(Readable.toWeb(file).pipeThrough(new DecompressionStream('gzip')))
-    : file;
+  // A pipeline error destroys `input`, so the loop below throws it.
+  const input = path.toLowerCase().endsWith('.gz') ? pipeline(file, createGunzip(), () => undefined) : file;
   let lineNumber = 0;
   for await (const line of createInterface({ input: input.setEncoding('latin1'), crlfDelay: Infinity })) {
     lineNumber += 1;
