@@ -12,6 +12,9 @@ const MAX_PERSISTED_PAGE_COUNT = 3;
 /** Spread into the options of a query that must be readable after a cold start with no network. */
 export const PERSISTED_QUERY_OPTIONS = { meta: { isPersisted: true }, gcTime: Infinity };
 
+/** With the default of 1 s, an app closed just after signing in has no account with which to start offline. */
+const WRITE_INTERVAL_MS = 100;
+
 let stopPersisting: (() => void) | undefined;
 
 function truncatePages(data: unknown): unknown {
@@ -27,7 +30,11 @@ registerAccountData({
   async loadData(userId) {
     const [unsubscribe, restoration] = persistQueryClient({
       queryClient,
-      persister: createAsyncStoragePersister({ storage: createAccountStorage(userId), key: 'queries' }),
+      persister: createAsyncStoragePersister({
+        storage: createAccountStorage(userId),
+        key: 'queries',
+        throttleTime: WRITE_INTERVAL_MS,
+      }),
       maxAge: 4 * millisecondsInWeek,
       buster: Constants.expoConfig?.version,
       dehydrateOptions: {
